@@ -1,0 +1,94 @@
+const { z } = require('zod');
+const { normaliseDigits } = require('./text');
+
+const PAISE_PER_RUPEE = 100;
+const MIN_AMOUNT_PAISE = 50 * PAISE_PER_RUPEE;
+const MAX_AMOUNT_PAISE = 100000 * PAISE_PER_RUPEE;
+const MIN_FEE_PAISE = 10 * PAISE_PER_RUPEE;
+const FEE_PERCENT = 5;
+
+const CURRENCY_WORD = '(?:₹|inr|rupees?|rs\\.?|रुपये|रुपए|रु\\.?|రూపాయలు|రూ\\.?)';
+const CURRENCY_PREFIX = new RegExp(`^${CURRENCY_WORD}\\s*`, 'i');
+const CURRENCY_SUFFIX = new RegExp(`\\s*(?:/-)?\\s*${CURRENCY_WORD}?$`, 'i');
+// Ungrouped digits, Indian grouping (1,00,000) or Western grouping (100,000).
+const VALID_AMOUNT =
+    /^(\d{1,12}|\d{1,2}(?:,\d{2}){0,4},\d{3}|\d{1,3}(?:,\d{3}){1,3})(?:\.(\d{0,2}))?$/;
+const AMOUNT_ERROR_PATTERNS = [
+    { reason: 'amountRequired', pattern: /^$/ },
+    { reason: 'amountNegative', pattern: /^[-−–]/ },
+    { reason: 'amountIsRange', pattern: /\d\s*(?:[-–~]|to)\s*\d/i },
+    { reason: 'amountTooManyDecimals', pattern: /^[\d,]*\.\d{3,}$/ },
+    { reason: 'amountCommaMisplaced', pattern: /^[\d.]*,[\d,.]*$/ },
+    { reason: 'amountTooHigh', pattern: /^\d+$/ },
+];
+
+/** Returns the service fee on `paise`: 5% rounded half up to the paisa, and at least ₹10. */
+function feeFor(paise) {
+    return Math.max(MIN_FEE_PAISE, Math.floor((paise * FEE_PERCENT + 50) / 100));
+}
+
+function getCheckoutTotals(amountPaise, useCredit) {
+    const feePaise = feeFor(amountPaise);
+    const waivedPaise = useCredit ? feePaise : 0;
+    return { amountPaise, feePaise, waivedPaise, totalPaise: amountPaise + feePaise - waivedPaise };
+}
+
+function stripCurrency(text) {
+    return normaliseDigits(text).replace(CURRENCY_PREFIX, '').replace(CURRENCY_SUFFIX, '');
+}
+
+/** Returns the paise in a typed rupee amount, or null if `text` is invalid or ambiguous. */
+function parseRupees(text) {
+    const match = stripCurrency(text).match(VALID_AMOUNT);
+    if (!match) {
+        return null;
+    }
+    const [, rupees, fraction = ''] = match;
+    return Number(rupees.replaceAll(',', '')) * PAISE_PER_RUPEE + Number(fraction.padEnd(2, '0'));
+}
+
+function getAmountErrorReason(text) {
+    const amountText = stripCurrency(text);
+    const match = AMOUNT_ERROR_PATTERNS.find(({ pattern }) => pattern.test(amountText));
+    return match?.reason ?? 'amountNotNumeric';
+}
+
+/** Returns `paise` as the ungrouped text of an amount field: "800" or "1024.30". */
+function toAmountText(paise) {
+    const rupees = Math.floor(paise / PAISE_PER_RUPEE);
+    const fraction = paise % PAISE_PER_RUPEE;
+    return fraction === 0 ? String(rupees) : `${rupees}.${String(fraction).padStart(2, '0')}`;
+}
+
+// Groups digits without Intl, whose output on Hermes depends on the device's ICU data.
+function formatRupees(paise) {
+    const groupedText = toAmountText(Math.abs(paise)).replace(/\B(?=(?:\d{2})*\d{3}(?!\d))/g, ',');
+    return `${paise < 0 ? '−' : ''}₹${groupedText}`;
+}
+
+const amountPaiseSchema = z
+    .int()
+    .min(MIN_AMOUNT_PAISE, 'amountTooLow')
+    .max(MAX_AMOUNT_PAISE, 'amountTooHigh');
+
+/** Parses the text of an amount field to paise within the budget limits. */
+const amountTextSchema = z
+    .string()
+    .refine((text) => parseRupees(text) !== null, {
+        error: (issue) => getAmountErrorReason(issue.input),
+    })
+    .transform(parseRupees)
+    .pipe(amountPaiseSchema);
+
+module.exports = {
+    MAX_AMOUNT_PAISE,
+    MIN_AMOUNT_PAISE,
+    PAISE_PER_RUPEE,
+    amountPaiseSchema,
+    amountTextSchema,
+    feeFor,
+    formatRupees,
+    getCheckoutTotals,
+    parseRupees,
+    toAmountText,
+};

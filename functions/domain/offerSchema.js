@@ -1,0 +1,12 @@
+const { z } = require('zod');
+const { amountTextSchema } = require('./money');
+
+const MAX_OFFER_MESSAGE_LENGTH = 300;
+
+// firestore.rules repeats these limits, because a helper writes the offer document directly.
+const offerFormSchema = z.object({
+    amountPaise: amountTextSchema,
+    message: z.string().trim().max(MAX_OFFER_MESSAGE_LENGTH, 'offerMessageTooLong'),
+});
+
+module.exports = { MAX_OFFER_MESSAGE_LENGTH, offerFormSchema };

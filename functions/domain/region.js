@@ -1,0 +1,3 @@
+const FUNCTIONS_REGION = 'asia-south1';
+
+module.exports = { FUNCTIONS_REGION };
