@@ -21,7 +21,7 @@ function createRegionNameMap() {
     return new Map(
         [...stateRecords, ...districtRecords].map(({ code, name }) => [
             code,
-            cleanName(name).replace(/ (district|division)$/i, ''),
+            cleanName(name).replace(/^district | (district|division)$/i, ''),
         ]),
     );
 }

@@ -6,7 +6,7 @@ function normaliseCell(text) {
     return text
         .normalize('NFKC')
         .replace(/[\u200b\u200e\u200f]/g, '')
-        .replace(/\s+/g, ' ')
+        .replace(/[^\S\n]+/g, ' ')
         .trim();
 }
 
@@ -46,11 +46,11 @@ function parseHeader({ cells, location }, expectedColumns) {
 }
 
 function parseRow({ cells, location }, columns, rowSchema) {
-    if (cells.some((cell, index) => cell && !columns[index])) {
-        return { errors: [`${location}: a cell has no column; check for an unquoted , or ;`] };
-    }
     const values = Object.fromEntries(columns.map((column, index) => [column, cells[index] ?? '']));
     const rowLocation = `${location} (${values.name})`;
+    if (cells.some((cell, index) => cell && !columns[index])) {
+        return { errors: [`${rowLocation}: a cell has no column; check for an unquoted , or ;`] };
+    }
     const { data, error } = rowSchema.safeParse(values);
     return {
         row: { ...data, location: rowLocation },
@@ -68,6 +68,9 @@ function parseRow({ cells, location }, columns, rowSchema) {
 function readTable(filePath, rowSchema) {
     const [header, ...records] = readRecords(filePath);
     const columns = parseHeader(header, Object.keys(rowSchema.shape));
+    if (records.length === 0) {
+        throw new Error(`${filePath}: no rows below the header`);
+    }
     const results = records.map((record) => parseRow(record, columns, rowSchema));
     const errors = results.flatMap((result) => result.errors);
     if (errors.length > 0) {

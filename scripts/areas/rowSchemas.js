@@ -1,10 +1,13 @@
 const { z } = require('zod');
 
 const MAX_NAME_LENGTH = 100;
+// Excludes markup and control characters, which arrive with pasted text.
+const PLAIN_TEXT = /^(?:[\p{L}\p{M}\p{N} .,;|'’&()/–-]|\u200c|\u200d)*$/u;
+
+const plainTextSchema = z.string().regex(PLAIN_TEXT, 'has a character that is not part of a name');
 
 function createNameSchema(pattern, message) {
-    return z
-        .string()
+    return plainTextSchema
         .max(MAX_NAME_LENGTH, `is over ${MAX_NAME_LENGTH} characters`)
         .regex(pattern, message);
 }
@@ -18,8 +21,7 @@ const degreesSchema = z
     .regex(/^\+?\d{1,2}(\.\d+)?$/, 'must be decimal degrees, such as 17.4483')
     .transform(Number);
 const optionalDegreesSchema = z.preprocess((text) => text || undefined, degreesSchema.optional());
-const otherNamesSchema = z
-    .string()
+const otherNamesSchema = plainTextSchema
     .transform((text) =>
         text
             .split(/[|,;]/)
@@ -49,7 +51,7 @@ const cityRowSchema = regionRowSchema.extend({
 
 const neighbourhoodRowSchema = regionRowSchema.extend({
     city: latinNameSchema,
-    lat: degreesSchema,
+    lat: degreesSchema.pipe(z.number().max(90, 'must be at most 90')),
     lng: degreesSchema,
     other_names: otherNamesSchema,
 });

@@ -28,7 +28,11 @@ function createNames(en, hi, te) {
 }
 
 export function listNames({ row }) {
-    return [row[COLUMNS.en], ...row.slice(COLUMNS.hi)].filter(Boolean);
+    return [row[COLUMNS.en], row[COLUMNS.hi], row[COLUMNS.te]].filter(Boolean);
+}
+
+export function listOtherNames({ row }) {
+    return row.slice(COLUMNS.te + 1);
 }
 
 export function listRegionNames({ row }) {

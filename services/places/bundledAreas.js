@@ -18,6 +18,8 @@ function listSuggestedEntries(near, limit) {
 
 export async function searchAreas(query, { near, limit = DEFAULT_LIMIT } = {}) {
     const text = normaliseDigits(query).slice(0, MAX_QUERY_LENGTH);
+    // A picker opens with a blank query, so the index is built before the first keystroke.
+    const indexPromise = loadTextIndex();
     if (text === '') {
         return listSuggestedEntries(near, limit).map(toArea);
     }
@@ -25,7 +27,7 @@ export async function searchAreas(query, { near, limit = DEFAULT_LIMIT } = {}) {
     if (words.length === 0) {
         return [];
     }
-    const matches = findMatches(await loadTextIndex(), words);
+    const matches = findMatches(await indexPromise, words);
     return rankMatches(matches, near).slice(0, limit).map(toArea);
 }
 

@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { entries, listNames } from './areaList';
+import { entries, listNames, listOtherNames } from './areaList';
 import { createPhoneticKey, splitWords } from './searchKeys';
 
 const SLICE_DURATION_MS = 8;
@@ -11,15 +11,18 @@ function addPosting(tree, key, posting) {
 }
 
 // Keys hold no spaces and start at each word, so "jubileehills" and "hills" both match.
+function addName(index, entry, name, isOtherName) {
+    splitWords(name).forEach((_, wordIndex, words) => {
+        const spelling = words.slice(wordIndex).join('');
+        const posting = { entry, isSecondary: isOtherName || wordIndex > 0 };
+        addPosting(index.spellings, spelling, posting);
+        addPosting(index.phoneticKeys, createPhoneticKey(spelling), posting);
+    });
+}
+
 function addEntry(index, entry) {
-    for (const name of listNames(entry)) {
-        splitWords(name).forEach((_, wordIndex, words) => {
-            const spelling = words.slice(wordIndex).join('');
-            const posting = { entry, isFirstWord: wordIndex === 0 };
-            addPosting(index.spellings, spelling, posting);
-            addPosting(index.phoneticKeys, createPhoneticKey(spelling), posting);
-        });
-    }
+    listNames(entry).forEach((name) => addName(index, entry, name, false));
+    listOtherNames(entry).forEach((name) => addName(index, entry, name, true));
 }
 
 function yieldToEventLoop() {

@@ -6,7 +6,8 @@ const SPELLING_SCORES = { exact: 8, prefix: 6 };
 const PHONETIC_SCORES = { exact: 5, prefix: 2.5 };
 const TYPO_SCORE = 4;
 const PENALTY_PER_EDIT = 1.5;
-const LATER_WORD_PENALTY = 2.5;
+// Applies to a match on an old name or on a later word of a name.
+const SECONDARY_PENALTY = 2;
 // A shorter key is probably unfinished, and sounds like too many names.
 const MIN_DISTINCTIVE_LENGTH = 3;
 const CHARACTERS_PER_EDIT = 3;
@@ -14,8 +15,8 @@ const MAX_EDIT_COUNT = 2;
 const MAX_WORD_COUNT = 6;
 
 function addMatches(matches, postings, score) {
-    for (const { entry, isFirstWord } of postings) {
-        const entryScore = isFirstWord ? score : score - LATER_WORD_PENALTY;
+    for (const { entry, isSecondary } of postings) {
+        const entryScore = isSecondary ? score - SECONDARY_PENALTY : score;
         matches.set(entry, Math.max(entryScore, matches.get(entry) ?? -Infinity));
     }
 }
@@ -85,9 +86,24 @@ function matchNameAndRegion(index, words) {
     return [];
 }
 
+/** Ignores up to half of the query's end: a typo in an unfinished name, or a street after it. */
+function matchLongestPrefix({ spellings }, words) {
+    const spelling = words.join('');
+    const minLength = Math.max(spelling.length / 2, MIN_DISTINCTIVE_LENGTH);
+    const matches = new Map();
+    for (let length = spelling.length - 1; length >= minLength && matches.size === 0; length -= 1) {
+        addPrefixMatches(matches, spellings, spelling.slice(0, length), TYPO_SCORE);
+    }
+    return matches;
+}
+
 /** Returns a Map from each entry that matches the query's `words` to the score of its match. */
 export function findMatches(index, words) {
     const matches = matchNameWithTypos(index, words);
     const hasCloseMatch = [...matches.values()].some((score) => score >= PHONETIC_SCORES.exact);
-    return hasCloseMatch ? matches : new Map([...matches, ...matchNameAndRegion(index, words)]);
+    if (hasCloseMatch) {
+        return matches;
+    }
+    const widerMatches = new Map([...matches, ...matchNameAndRegion(index, words)]);
+    return widerMatches.size > 0 ? widerMatches : matchLongestPrefix(index, words);
 }
