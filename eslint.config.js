@@ -23,8 +23,8 @@ const SERVER_LAYERS = [
     'ledger',
     'notices',
     'media',
-    'services',
     'runtime',
+    'services',
     'domain',
 ].map((layer) => `functions/${layer}`);
 const SHIPPED_PATHS = ['index.js', 'App.js', 'theme.js', 'locales', 'functions', ...APP_LAYERS];

@@ -27,10 +27,12 @@ function feeFor(paise) {
     return Math.max(MIN_FEE_PAISE, Math.floor((paise * FEE_PERCENT + 50) / 100));
 }
 
+/** Returns the sums of a checkout. `feePaise` is the fee charged after any waiver. */
 function getCheckoutTotals(amountPaise, useCredit) {
-    const feePaise = feeFor(amountPaise);
-    const waivedPaise = useCredit ? feePaise : 0;
-    return { amountPaise, feePaise, waivedPaise, totalPaise: amountPaise + feePaise - waivedPaise };
+    const fullFeePaise = feeFor(amountPaise);
+    const waivedPaise = useCredit ? fullFeePaise : 0;
+    const feePaise = fullFeePaise - waivedPaise;
+    return { amountPaise, feePaise, waivedPaise, totalPaise: amountPaise + feePaise };
 }
 
 function stripCurrency(text) {

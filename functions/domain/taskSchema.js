@@ -2,6 +2,7 @@ const { z } = require('zod');
 const { CATEGORIES } = require('./categories');
 const { DAY_MS, HOUR_MS } = require('./durations');
 const { isInServiceArea } = require('./geo');
+const { imageUrlsSchema, voiceNoteSchema } = require('./media');
 const { amountPaiseSchema } = require('./money');
 const { createLineSchema } = require('./text');
 
@@ -42,6 +43,8 @@ function createTaskFields(getNow) {
         }),
         category: z.enum(CATEGORIES, 'categoryRequired'),
         description: z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'descriptionTooLong'),
+        imageUrls: imageUrlsSchema,
+        voiceNote: voiceNoteSchema.nullable().default(null),
         budgetPaise: amountPaiseSchema,
         negotiable: z.boolean(),
         mode: z.enum(TASK_MODES),

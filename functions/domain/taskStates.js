@@ -12,15 +12,32 @@ const TASK_STATUSES = [
 // A payment is held in these statuses.
 const ACTIVE_STATUSES = ['assigned', 'done_pending', 'disputed'];
 
+const PARTIES = ['poster', 'helper'];
+
+const hasNoStatement = (task, role) => !task.statementRoles.includes(role);
+
+// `when` is an optional further condition on the task and the role.
 // prettier-ignore
 const TASK_TRANSITIONS = [
-    { from: 'open',         event: 'edit',         roles: ['poster'], to: 'open',         money: null },
-    { from: 'open',         event: 'assign',       roles: ['system'], to: 'assigned',     money: 'hold' },
-    { from: 'open',         event: 'cancel',       roles: ['poster'], to: 'cancelled',    money: null },
-    { from: 'open',         event: 'expire',       roles: ['system'], to: 'expired',      money: null },
-    { from: 'assigned',     event: 'markDone',     roles: ['helper'], to: 'done_pending', money: null },
-    { from: 'done_pending', event: 'confirm',      roles: ['poster'], to: 'completed',    money: 'release' },
-    { from: 'done_pending', event: 'autoComplete', roles: ['system'], to: 'completed',    money: 'release' },
+    { from: 'open',         event: 'edit',           roles: ['poster'],  to: 'open' },
+    { from: 'open',         event: 'assign',         roles: ['system'],  to: 'assigned',  money: 'hold' },
+    { from: 'open',         event: 'cancel',         roles: ['poster'],  to: 'cancelled' },
+    { from: 'open',         event: 'expire',         roles: ['system'],  to: 'expired' },
+    { from: 'assigned',     event: 'markDone',       roles: ['helper'],  to: 'done_pending' },
+    { from: 'assigned',     event: 'raiseIssue',     roles: PARTIES,     to: 'disputed' },
+    { from: 'assigned',     event: 'cancel',         roles: ['poster'],  to: 'cancelled', money: 'refund' },
+    { from: 'assigned',     event: 'withdraw',       roles: ['helper'],  to: 'cancelled', money: 'refund' },
+    { from: 'assigned',     event: 'remindOverdue',  roles: ['system'],  to: 'assigned' },
+    { from: 'assigned',     event: 'escalate',       roles: ['system'],  to: 'disputed' },
+    { from: 'assigned',     event: 'chargeback',     roles: ['system'],  to: 'disputed' },
+    { from: 'done_pending', event: 'confirm',        roles: ['poster'],  to: 'completed', money: 'release' },
+    { from: 'done_pending', event: 'raiseIssue',     roles: PARTIES,     to: 'disputed' },
+    { from: 'done_pending', event: 'remindRelease',  roles: ['system'],  to: 'done_pending' },
+    { from: 'done_pending', event: 'autoComplete',   roles: ['system'],  to: 'completed', money: 'release' },
+    { from: 'done_pending', event: 'chargeback',     roles: ['system'],  to: 'disputed' },
+    { from: 'disputed',     event: 'answerIssue',    roles: PARTIES,     to: 'disputed',  when: hasNoStatement },
+    { from: 'disputed',     event: 'resolveRelease', roles: ['support'], to: 'completed', money: 'release' },
+    { from: 'disputed',     event: 'resolveRefund',  roles: ['support'], to: 'cancelled', money: 'refund' },
 ];
 
 /** Returns 'poster', 'helper' (the assigned one) or null. */
@@ -31,29 +48,32 @@ function getTaskRole(task, userId) {
     return userId === task.helperId ? 'helper' : null;
 }
 
-function findTransition(status, event, role) {
-    return TASK_TRANSITIONS.find(
-        (row) => row.from === status && row.event === event && row.roles.includes(role),
+function listTransitions(task, role) {
+    return TASK_TRANSITIONS.filter(
+        ({ from, roles, when }) =>
+            from === task.status && roles.includes(role) && (!when || when(task, role)),
     );
 }
 
-function listAllowedEvents(status, role) {
-    return TASK_TRANSITIONS.filter((row) => row.from === status && row.roles.includes(role)).map(
-        (row) => row.event,
-    );
+function findTransition(task, event, role) {
+    return listTransitions(task, role).find((transition) => transition.event === event);
 }
 
-/** Treats an open task past `deadlineMs` as expired before the scheduled job has written it. */
-function getEffectiveStatus(status, deadlineMs, nowMs) {
-    return status === 'open' && deadlineMs <= nowMs ? 'expired' : status;
+/**
+ * Treats an open task past its deadline as expired before the scheduled job has written it.
+ * `now` has the type of `task.deadline`: a Date on the server, milliseconds in the app.
+ */
+function getEffectiveStatus(task, now) {
+    return task.status === 'open' && task.deadline <= now ? 'expired' : task.status;
 }
 
 module.exports = {
     ACTIVE_STATUSES,
+    PARTIES,
     TASK_STATUSES,
     TASK_TRANSITIONS,
     findTransition,
     getEffectiveStatus,
     getTaskRole,
-    listAllowedEvents,
+    listTransitions,
 };

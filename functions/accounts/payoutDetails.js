@@ -1,0 +1,73 @@
+const { z } = require('zod');
+const { RequestError } = require('../domain/RequestError');
+const { oneTimeCodeSchema } = require('../domain/oneTimeCode');
+const { maskPayoutDetails, payoutDetailsSchema } = require('../domain/payoutDetails');
+const { restartPayouts } = require('../ledger/transfers');
+const { addNotice } = require('../notices/notices');
+const { getAccountRef, getRecord, runTransaction } = require('../runtime/database');
+const { consumeRateLimit } = require('../runtime/rateLimits');
+const { getService } = require('../services');
+const { isRejection } = require('../services/payments');
+const { getKeyedHash, sendOneTimeCode, verifyOneTimeCode } = require('./oneTimeCodes');
+
+const REFERENCE_LENGTH = 24;
+
+async function sendPayoutCode(input, { userId, ipAddress }) {
+    const { phone, language } = await getRecord(getAccountRef(userId));
+    await sendOneTimeCode({ purpose: 'payoutChange', phone, language, ipAddress });
+}
+
+async function savePayee(customer, details) {
+    // Derived from the details, so that a retry reuses it without the details being stored.
+    const reference = getKeyedHash(JSON.stringify([customer.id, details])).slice(
+        0,
+        REFERENCE_LENGTH,
+    );
+    try {
+        return await getService('payments').savePayee({ reference, customer, details });
+    } catch (error) {
+        throw isRejection(error) ? new RequestError('payeeRejected') : error;
+    }
+}
+
+/** Saves payout details and restarts waiting payouts. Replacing details requires `code`. */
+async function savePayoutDetails({ details, code }, { userId }) {
+    const { phone, payoutAccountId } = await runTransaction(async (transaction) => {
+        const account = await transaction.get(getAccountRef(userId));
+        if (account.payoutAccountId && !code) {
+            throw new RequestError('codeFormat');
+        }
+        await consumeRateLimit(transaction, 'payee', userId);
+        return account;
+    });
+    const { payeeId } = await savePayee({ id: userId, phone }, details);
+    const payoutLabel = maskPayoutDetails(details);
+
+    async function storePayee(transaction) {
+        transaction.update(getAccountRef(userId), { payoutAccountId: payeeId, payoutLabel });
+        addNotice(transaction, userId, {
+            type: 'payoutDetailsSaved',
+            values: { payoutLabel },
+            link: 'payout',
+        });
+        await restartPayouts(transaction, userId);
+    }
+
+    if (payoutAccountId) {
+        await verifyOneTimeCode({ purpose: 'payoutChange', phone, code }, storePayee);
+    } else {
+        await runTransaction(storePayee);
+    }
+}
+
+// Suspension never takes earned money, so a suspended user can still be paid.
+const payoutActions = {
+    sendPayoutCode: { access: 'signedIn', schema: z.object({}), run: sendPayoutCode },
+    savePayoutDetails: {
+        access: 'signedIn',
+        schema: z.object({ details: payoutDetailsSchema, code: oneTimeCodeSchema.nullish() }),
+        run: savePayoutDetails,
+    },
+};
+
+module.exports = { payoutActions };

@@ -1,0 +1,9 @@
+const QUEUE_BY_CASE_KIND = { dispute: 'disputes', transfer: 'money', chargeback: 'money' };
+const SUPPORT_QUEUES = [...new Set(Object.values(QUEUE_BY_CASE_KIND))];
+const DECISIONS_BY_CASE_KIND = {
+    dispute: ['release', 'refund'],
+    transfer: ['retry', 'settleManually'],
+    chargeback: ['dismiss'],
+};
+
+module.exports = { DECISIONS_BY_CASE_KIND, QUEUE_BY_CASE_KIND, SUPPORT_QUEUES };

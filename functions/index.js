@@ -1,0 +1,18 @@
+const { initializeApp } = require('firebase-admin/app');
+const { createFunctions } = require('./createFunctions');
+const { unconnectedMail } = require('./services/mail');
+const { unconnectedMedia } = require('./services/media');
+const { unconnectedPayments } = require('./services/payments');
+const { createDeployedSettings } = require('./services/settings');
+const { unconnectedSms } = require('./services/sms');
+
+initializeApp();
+
+module.exports = createFunctions({
+    clock: Date,
+    settings: createDeployedSettings(),
+    payments: unconnectedPayments,
+    sms: unconnectedSms,
+    mail: unconnectedMail,
+    media: unconnectedMedia,
+});

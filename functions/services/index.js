@@ -1,0 +1,5 @@
+const { createServiceRegistry } = require('../domain/serviceRegistry');
+
+const { getService, provideServices } = createServiceRegistry();
+
+module.exports = { getService, provideServices };

@@ -1,0 +1,59 @@
+const { addNotice } = require('../notices/notices');
+const { getCollection, getRef, runTransaction } = require('../runtime/database');
+const { getNow } = require('../runtime/time');
+
+const DECLINE_NOTICE_TYPES = { assign: 'offerDeclined', edit: 'offerTaskEdited' };
+
+function getPendingOffersQuery(taskId) {
+    return getCollection('offers').where('taskId', '==', taskId).where('status', '==', 'pending');
+}
+
+/** Accepts the pending offer of `task.helperId`, if any, and declines the others. */
+async function closePendingOffers(transaction, task, event) {
+    for (const offer of await transaction.list(getPendingOffersQuery(task.id))) {
+        const isAccepted = offer.helperId === task.helperId;
+        transaction.update(getRef('offers', offer.id), {
+            status: isAccepted ? 'accepted' : 'declined',
+            updatedAt: getNow(),
+        });
+        if (!isAccepted) {
+            addNotice(transaction, offer.helperId, {
+                type: DECLINE_NOTICE_TYPES[event] ?? 'offerTaskClosed',
+                values: { title: task.title },
+                link: `task/${task.id}`,
+            });
+        }
+    }
+}
+
+async function notifyPosterOfOffer(transaction, task, offer) {
+    const noticeId = `offer_${offer.id}`;
+    const values = { title: task.title, amount: offer.amountPaise, revision: offer.taskRevision };
+    const notice = await transaction.get(getRef('users', task.posterId, 'notices', noticeId));
+    if (notice?.values.amount !== values.amount || notice?.values.revision !== values.revision) {
+        addNotice(transaction, task.posterId, {
+            id: noticeId,
+            type: 'offerMade',
+            values,
+            link: `task/${task.id}`,
+        });
+    }
+}
+
+/** Handles a write to an offer. It uses the current state, so repeats and reordering are safe. */
+function handleOfferWritten({ params }) {
+    return runTransaction(async (transaction) => {
+        const offer = await transaction.get(getRef('offers', params.offerId));
+        const task = offer && (await transaction.get(getRef('tasks', offer.taskId)));
+        if (task?.status !== 'open') {
+            return;
+        }
+        const offerCount = await transaction.count(getPendingOffersQuery(task.id));
+        transaction.update(getRef('tasks', task.id), { offerCount });
+        if (offer.status === 'pending') {
+            await notifyPosterOfOffer(transaction, task, offer);
+        }
+    });
+}
+
+module.exports = { closePendingOffers, handleOfferWritten };
