@@ -1,0 +1,153 @@
+const { randomInt } = require('node:crypto');
+const { getAuth } = require('firebase-admin/auth');
+const { DAY_MS } = require('../../functions/domain/durations');
+const { getCompositeId } = require('../../functions/domain/ids');
+const { parseMobile } = require('../../functions/domain/phone');
+const { getAccountRef, getRecord, getRef } = require('../../functions/runtime/database');
+const { createRandomId } = require('../../functions/runtime/randomId');
+const { AREAS } = require('../sample/areas');
+
+function createPhoneNumber() {
+    return `98${randomInt(1e7, 1e8)}`;
+}
+
+/** Creates the steps that users take, on top of a backend from createBackend(). */
+function createDriver(backend) {
+    const { callAction, functions, services } = backend;
+
+    async function getLatestCode(phone) {
+        const [message] = await services.sms.listSentTo(parseMobile(phone));
+        return message?.variables.code;
+    }
+
+    /** Signs up and completes Profile Setup. Returns the user: `{ id, phone, name }`. */
+    async function signUp({
+        phone = createPhoneNumber(),
+        name = 'Test User',
+        language = 'en',
+        skills = [],
+        home = AREAS.madhapur,
+        inviteCode,
+        isSupport = false,
+    } = {}) {
+        await callAction(null, 'sendSignInCode', { phone, language, inviteCode });
+        const code = await getLatestCode(phone);
+        const { userId } = await callAction(null, 'verifySignInCode', {
+            phone,
+            language,
+            inviteCode,
+            code,
+        });
+        await getAuth().createUser({ uid: userId });
+        await Promise.all([
+            getAuth().setCustomUserClaims(userId, isSupport ? { support: true } : null),
+            getRef('users', userId).update({ name, skills }),
+            getAccountRef(userId).update({
+                homeLat: home.lat,
+                homeLng: home.lng,
+                homeLabel: home.areaNames.en,
+                homeNames: home.areaNames,
+            }),
+        ]);
+        return { id: userId, phone, name };
+    }
+
+    /** Returns valid saveTask input; the task is in person if `fields.location` is set. */
+    function createTaskInput(fields = {}) {
+        return {
+            title: 'Fix a leaking tap',
+            category: 'plumber',
+            description: '',
+            budgetPaise: 80000,
+            negotiable: true,
+            mode: fields.location ? 'in_person' : 'online',
+            location: null,
+            deadline: services.clock.now() + DAY_MS,
+            ...fields,
+        };
+    }
+
+    async function postTask(poster, fields) {
+        const taskId = createRandomId();
+        await callAction(poster, 'saveTask', { taskId, task: createTaskInput(fields) });
+        return taskId;
+    }
+
+    /** Writes the offer as the app does, then runs its trigger. */
+    async function makeOffer(helper, taskId, fields = {}) {
+        const task = await getRecord(getRef('tasks', taskId));
+        const offerId = getCompositeId(taskId, helper.id);
+        const now = new Date(services.clock.now());
+        await getRef('offers', offerId).set({
+            taskId,
+            helperId: helper.id,
+            posterId: task.posterId,
+            taskRevision: task.revision,
+            amountPaise: task.budgetPaise,
+            message: '',
+            status: 'pending',
+            createdAt: now,
+            updatedAt: now,
+            ...fields,
+        });
+        await functions.offerWritten.run({ params: { offerId } });
+        return offerId;
+    }
+
+    async function startCheckout(poster, taskId, helper, { useCredit = false } = {}) {
+        const { amountPaise } = await getRecord(
+            getRef('offers', getCompositeId(taskId, helper.id)),
+        );
+        return callAction(poster, 'startCheckout', {
+            taskId,
+            helperId: helper.id,
+            amountPaise,
+            useCredit,
+        });
+    }
+
+    /** Submits an attempt on a started checkout. Returns `{ paymentId, outcome }`. */
+    async function payOrder(poster, { paymentId, order }, scenario = 'pay') {
+        await services.payments.submitAttempt({ ...order, scenario });
+        return callAction(poster, 'checkPayment', { paymentId });
+    }
+
+    /** Posts a task, offers its budget and pays. Returns `{ taskId, paymentId }`. */
+    async function createJob(poster, helper, fields) {
+        const taskId = await postTask(poster, fields);
+        await makeOffer(helper, taskId);
+        const { paymentId } = await payOrder(poster, await startCheckout(poster, taskId, helper));
+        return { taskId, paymentId };
+    }
+
+    function sendEvent(user, taskId, event, details = {}) {
+        return callAction(user, 'sendEvent', {
+            taskId,
+            requestId: createRandomId(),
+            event,
+            details,
+        });
+    }
+
+    function savePayoutDetails(user, upiId = 'helper@okaxis') {
+        return callAction(user, 'savePayoutDetails', {
+            details: { method: 'upi', holderName: user.name, upiId },
+        });
+    }
+
+    return {
+        ...backend,
+        createJob,
+        createTaskInput,
+        getLatestCode,
+        makeOffer,
+        payOrder,
+        postTask,
+        savePayoutDetails,
+        sendEvent,
+        signUp,
+        startCheckout,
+    };
+}
+
+module.exports = { createDriver, createPhoneNumber };
