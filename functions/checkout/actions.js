@@ -5,11 +5,24 @@ const { amountPaiseSchema } = require('../domain/money');
 const { getPaymentOutcome } = require('../domain/paymentOutcome');
 const { getRecord, getRef, listRecords, runTransaction } = require('../runtime/database');
 const { getService } = require('../services');
-const { getLiveOrdersQuery, reserveOrder } = require('./reserveOrder');
+const { attachOrder, getLiveOrdersQuery, reserveOrder } = require('./reserveOrder');
 const { settleOrder } = require('./settleOrder');
 
 function toResponse(payment) {
     return { paymentId: payment.id, outcome: getPaymentOutcome(payment) };
+}
+
+function isPaidOrPending(payment) {
+    return ['paid', 'pending'].includes(getPaymentOutcome(payment));
+}
+
+async function createProcessorOrder(payment, phone) {
+    const order = await getService('payments').createOrder({
+        reference: payment.id,
+        amountPaise: payment.totalPaise,
+        customer: { id: payment.posterId, phone },
+    });
+    return runTransaction((transaction) => attachOrder(transaction, payment.id, order));
 }
 
 /** Returns `{ paymentId, outcome }`, plus `order` when the app should open the payment sheet. */
@@ -18,27 +31,20 @@ async function startCheckout(input, { userId }) {
         getLiveOrdersQuery(userId).where('taskId', '==', input.taskId),
     );
     // Settling the earlier attempt first is what prevents a second charge.
-    if (earlierOrder) {
-        const response = toResponse(await settleOrder(earlierOrder));
-        if (['paid', 'pending'].includes(response.outcome)) {
-            return response;
-        }
+    const settledOrder = earlierOrder && (await settleOrder(earlierOrder));
+    if (settledOrder && isPaidOrPending(settledOrder)) {
+        return toResponse(settledOrder);
     }
 
     const { payment, account } = await runTransaction((transaction) =>
         reserveOrder(transaction, userId, input),
     );
-    if (payment.hasPendingAttempt) {
+    if (isPaidOrPending(payment)) {
         return toResponse(payment);
     }
-    const { orderId, sheetToken } = await getService('payments').createOrder({
-        reference: payment.id,
-        amountPaise: payment.totalPaise,
-        customer: { id: userId, phone: account.phone },
-    });
-    if (!payment.gatewayOrderId) {
-        await getRef('payments', payment.id).update({ gatewayOrderId: orderId });
-    }
+    const { gatewayOrderId: orderId, sheetToken } = payment.gatewayOrderId
+        ? payment
+        : await createProcessorOrder(payment, account.phone);
     return {
         ...toResponse(payment),
         order: { orderId, sheetToken, amountPaise: payment.totalPaise },

@@ -2,7 +2,7 @@ const { RequestError } = require('../domain/RequestError');
 const { MINUTE_MS } = require('../domain/durations');
 const { getCompositeId } = require('../domain/ids');
 const { getCheckoutTotals } = require('../domain/money');
-const { updatePayment } = require('../ledger/escrow');
+const { listHeldPayments, updatePayment } = require('../ledger/escrow');
 const { getAccountRef, getCollection, getRef } = require('../runtime/database');
 const { createRandomId } = require('../runtime/randomId');
 const { consumeRateLimit } = require('../runtime/rateLimits');
@@ -37,6 +37,7 @@ function createPayment(transaction, task, terms) {
         isLive: true,
         hasPendingAttempt: false,
         gatewayOrderId: null,
+        sheetToken: null,
         gatewayPaymentId: null,
         capturedAttemptIds: [],
         chargedBackAttemptIds: [],
@@ -51,7 +52,8 @@ function createPayment(transaction, task, terms) {
 
 /**
  * Returns `{ payment, account }` with the task's one live order, which is reused while its terms
- * match or an attempt is pending, and replaced otherwise.
+ * match or an attempt is pending, and replaced otherwise. If the offer is already paid for,
+ * `payment` is the held payment.
  */
 async function reserveOrder(transaction, posterId, { taskId, helperId, amountPaise, useCredit }) {
     const [task, account, liveOrders] = await Promise.all([
@@ -61,6 +63,12 @@ async function reserveOrder(transaction, posterId, { taskId, helperId, amountPai
     ]);
     if (task?.posterId !== posterId) {
         throw new RequestError('notAllowed');
+    }
+    if (task.helperId === helperId) {
+        const [heldPayment] = await listHeldPayments(transaction, taskId);
+        if (heldPayment) {
+            return { payment: heldPayment, account };
+        }
     }
     const terms = {
         ...getCheckoutTotals(amountPaise, useCredit),
@@ -92,4 +100,19 @@ async function reserveOrder(transaction, posterId, { taskId, helperId, amountPai
     return { payment: createPayment(transaction, task, terms), account };
 }
 
-module.exports = { getLiveOrdersQuery, reserveOrder };
+/**
+ * Stores the processor's order on a payment and returns the updated payment. The first order
+ * wins, so the app never pays an order that a concurrent call has overwritten.
+ */
+async function attachOrder(transaction, paymentId, { orderId, sheetToken }) {
+    const payment = await transaction.get(getRef('payments', paymentId));
+    if (payment.gatewayOrderId) {
+        return payment;
+    }
+    // The sweep clears `checkAt` if the payment closed while it had no order.
+    const fields = { gatewayOrderId: orderId, sheetToken, checkAt: addMs(getNow(), MINUTE_MS) };
+    updatePayment(transaction, payment, fields);
+    return { ...payment, ...fields };
+}
+
+module.exports = { attachOrder, getLiveOrdersQuery, reserveOrder };

@@ -43,14 +43,11 @@ async function refundPayments(transaction, taskId) {
         const { totalPaise, gatewayPaymentId, posterId } = payment;
         updatePayment(transaction, payment, { status: 'refunded' });
         adjustEarnings(transaction, payment.helperId, { heldPaise: -payment.amountPaise });
-        // A chargeback has already returned the money through the poster's bank.
-        if (!payment.chargedBackAttemptIds.includes(gatewayPaymentId)) {
-            createTransfer(transaction, payment, {
-                kind: 'refund',
-                amountPaise: totalPaise,
-                gatewayPaymentId,
-            });
-        }
+        createTransfer(transaction, payment, {
+            kind: 'refund',
+            amountPaise: totalPaise,
+            gatewayPaymentId,
+        });
         if (payment.creditsUsed > 0) {
             addCreditEntry(transaction, {
                 userId: posterId,
@@ -62,4 +59,4 @@ async function refundPayments(transaction, taskId) {
     }
 }
 
-module.exports = { holdPayment, refundPayments, releasePayments, updatePayment };
+module.exports = { holdPayment, listHeldPayments, refundPayments, releasePayments, updatePayment };

@@ -2,12 +2,15 @@ const { createUnconnectedService } = require('../domain/serviceRegistry');
 
 /**
  * PaymentService: the payment processor. Amounts are integer paise. `reference` is our
- * idempotency key of 24 alphanumeric characters; a repeated write returns the first result.
+ * idempotency key of 24 alphanumeric characters; a repeated write, however late, returns the
+ * object that the first one created and is never 'rejected'. docs/money.md maps each method to
+ * Razorpay and Cashfree.
  *
  * createOrder({ reference, amountPaise, customer: { id, phone } }) -> { orderId, sheetToken }
- *     The app passes both values to its PaymentSheet.
+ *     The app passes both values to its PaymentSheet, for every attempt on the order. Concurrent
+ *     calls with one `reference` may create two orders; only one reaches the app.
  * getOrder({ orderId }) -> { attempts: [{ id, amountPaise, status }] }
- *     `status` is 'pending', 'failed', 'paid' or 'charged_back'.
+ *     `status` is 'pending', 'failed', 'paid' or 'charged_back'. A refunded attempt stays 'paid'.
  * savePayee({ reference, customer: { id, phone }, details }) -> { payeeId }
  *     `details` matches payoutDetailsSchema.
  * payOut({ reference, payeeId, amountPaise }) -> Transfer
