@@ -1,5 +1,4 @@
 const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../domain/durations');
-const { findTransition } = require('../domain/taskStates');
 const { updatePayment } = require('../ledger/escrow');
 const { createTransfer } = require('../ledger/transfers');
 const { addNotice } = require('../notices/notices');
@@ -60,7 +59,7 @@ async function applyCapture(transaction, { task, payment }, attempt) {
 
 async function applyChargeback(transaction, { task, payment }, attempt) {
     const isHeld = payment.status === 'paid' && payment.gatewayPaymentId === attempt.id;
-    if (isHeld && findTransition(task, 'chargeback', 'system')) {
+    if (isHeld) {
         await applyTaskEvent(transaction, task, { event: 'chargeback', role: 'system' });
     }
     await openCase(transaction, 'chargeback', payment.id, {

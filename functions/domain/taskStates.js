@@ -36,6 +36,7 @@ const TASK_TRANSITIONS = [
     { from: 'done_pending', event: 'autoComplete',   roles: ['system'],  to: 'completed', money: 'release' },
     { from: 'done_pending', event: 'chargeback',     roles: ['system'],  to: 'disputed' },
     { from: 'disputed',     event: 'answerIssue',    roles: PARTIES,     to: 'disputed',  when: hasNoStatement },
+    { from: 'disputed',     event: 'chargeback',     roles: ['system'],  to: 'disputed' },
     { from: 'disputed',     event: 'resolveRelease', roles: ['support'], to: 'completed', money: 'release' },
     { from: 'disputed',     event: 'resolveRefund',  roles: ['support'], to: 'cancelled', money: 'refund' },
 ];

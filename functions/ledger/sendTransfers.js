@@ -10,6 +10,7 @@ const {
     IDLE_STATUSES,
     addTransferNotice,
     escalateTransfer,
+    recordArrival,
     updateTransfer,
 } = require('./transfers');
 
@@ -25,6 +26,11 @@ async function waitForPayoutDetails(transaction, transfer) {
     }
 }
 
+async function isChargedBack(transaction, { paymentId, gatewayPaymentId }) {
+    const payment = await transaction.get(getRef('payments', paymentId));
+    return payment.chargedBackAttemptIds.includes(gatewayPaymentId);
+}
+
 /** Stores the reference of the next attempt. Returns the transfer, or null if nothing is due. */
 async function prepareAttempt(transaction, transferId) {
     const transfer = await transaction.get(getRef('transfers', transferId));
@@ -33,6 +39,12 @@ async function prepareAttempt(transaction, transferId) {
     }
     if (!IDLE_STATUSES.includes(transfer.status)) {
         return transfer;
+    }
+    // A chargeback has already returned the money through the poster's bank.
+    if (transfer.kind === 'refund' && (await isChargedBack(transaction, transfer))) {
+        updateTransfer(transaction, transfer, { isSettledByChargeback: true });
+        await recordArrival(transaction, transfer, null);
+        return null;
     }
     const { payoutAccountId } = await transaction.get(getAccountRef(transfer.userId));
     if (transfer.kind === 'payout' && !payoutAccountId) {
