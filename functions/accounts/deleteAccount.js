@@ -11,6 +11,10 @@ const { eraseAccount } = require('./eraseAccount');
 const RESUME_DELAY_MS = 5 * MINUTE_MS;
 
 async function markAccountDeleted(transaction, userId) {
+    // A concurrent request may already have erased the phone number.
+    if ((await transaction.get(getRef('users', userId))).deleted) {
+        return;
+    }
     for (const partyField of ['posterId', 'helperId']) {
         const activeTasks = getCollection('tasks')
             .where(partyField, '==', userId)

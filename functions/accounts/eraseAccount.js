@@ -60,6 +60,16 @@ function escalateUnpaidTransfers(userId, contactPhone) {
     );
 }
 
+async function deleteAuthUser(userId) {
+    try {
+        await getAuth().deleteUser(userId);
+    } catch (error) {
+        if (error.code !== 'auth/user-not-found') {
+            throw error;
+        }
+    }
+}
+
 /** Erases the data of a user who is marked as deleted. Every step is idempotent. */
 async function eraseAccount(userId) {
     const { phone, inviteCode } = await getRecord(getAccountRef(userId));
@@ -78,8 +88,7 @@ async function eraseAccount(userId) {
     for (const collectionId of ERASED_SUBCOLLECTIONS) {
         await getFirestore().recursiveDelete(getCollection('users', userId, collectionId));
     }
-    // Unlike deleteUser, deleteUsers succeeds for a user that no longer exists.
-    await getAuth().deleteUsers([userId]);
+    await deleteAuthUser(userId);
     await forEachRecord(getCollection('uploads').where('ownerId', '==', userId), removeUpload);
     await getRef('deletions', userId).delete();
 }

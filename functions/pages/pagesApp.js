@@ -2,6 +2,15 @@ const express = require('express');
 const { sendAndroidAssociation, sendAppleAssociation } = require('./appLinks');
 const { sendHomePage, sendInvitePage, sendNotFoundPage, sendTaskPage } = require('./linkPages');
 
+// Express raises a URIError for a path parameter with invalid percent-encoding.
+function handleMalformedUrl(error, request, response, next) {
+    if (error instanceof URIError) {
+        sendNotFoundPage(request, response);
+    } else {
+        next(error);
+    }
+}
+
 const pagesApp = express();
 pagesApp.disable('x-powered-by');
 pagesApp.get('/', sendHomePage);
@@ -10,5 +19,6 @@ pagesApp.get('/invite/:code', sendInvitePage);
 pagesApp.get('/.well-known/assetlinks.json', sendAndroidAssociation);
 pagesApp.get('/.well-known/apple-app-site-association', sendAppleAssociation);
 pagesApp.use(sendNotFoundPage);
+pagesApp.use(handleMalformedUrl);
 
 module.exports = { pagesApp };

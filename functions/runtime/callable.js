@@ -14,6 +14,13 @@ const STATUS_BY_REASON = {
     serviceNotConnected: 'unimplemented',
 };
 
+// A text cut inside an emoji ends in a lone surrogate, which Firestore rejects as invalid UTF-8.
+function replaceLoneSurrogates(input) {
+    return JSON.parse(JSON.stringify(input), (key, value) =>
+        typeof value === 'string' ? value.toWellFormed() : value,
+    );
+}
+
 function parseInput(schema, input) {
     const result = schema.safeParse(input, { error: () => 'invalidInput' });
     if (!result.success) {
@@ -73,7 +80,7 @@ function createActionHandler(actions) {
             const { access, schema, run } = actions[action];
             const caller = { userId: request.auth?.uid, ipAddress: getIpAddress(request) };
             await authoriseCaller(caller.userId, access);
-            return (await run(parseInput(schema, input), caller)) ?? {};
+            return (await run(replaceLoneSurrogates(parseInput(schema, input)), caller)) ?? {};
         } catch (error) {
             throw toHttpsError(error);
         }
