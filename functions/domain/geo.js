@@ -104,6 +104,7 @@ function coverCells(from, radiusKm) {
 }
 
 module.exports = {
+    SERVICE_BOUNDS,
     coverCells,
     getDistanceKm,
     getGeohashFields,

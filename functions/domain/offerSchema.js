@@ -2,6 +2,7 @@ const { z } = require('zod');
 const { amountTextSchema } = require('./money');
 
 const MAX_OFFER_MESSAGE_LENGTH = 300;
+const MAX_PENDING_OFFERS = 100;
 
 // firestore.rules repeats these limits, because a helper writes the offer document directly.
 const offerFormSchema = z.object({
@@ -9,4 +10,4 @@ const offerFormSchema = z.object({
     message: z.string().trim().max(MAX_OFFER_MESSAGE_LENGTH, 'offerMessageTooLong'),
 });
 
-module.exports = { MAX_OFFER_MESSAGE_LENGTH, offerFormSchema };
+module.exports = { MAX_OFFER_MESSAGE_LENGTH, MAX_PENDING_OFFERS, offerFormSchema };

@@ -10,11 +10,12 @@ const TASK_MODES = ['in_person', 'online'];
 const MAX_TITLE_LENGTH = 80;
 const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_ADDRESS_LENGTH = 200;
+const MAX_AREA_NAME_LENGTH = 100;
 const MIN_DEADLINE_OFFSET_MS = HOUR_MS;
 // Processors refuse refunds after six months.
 const MAX_DEADLINE_OFFSET_MS = 90 * DAY_MS;
 
-const areaNameSchema = createLineSchema({ minLength: 1, maxLength: 100 });
+const areaNameSchema = createLineSchema({ minLength: 1, maxLength: MAX_AREA_NAME_LENGTH });
 const addressLineSchema = createLineSchema({
     maxLength: MAX_ADDRESS_LENGTH,
     tooLong: 'addressTooLong',
@@ -76,6 +77,7 @@ function createTaskSchema(getNow, fieldOverrides = {}) {
 
 module.exports = {
     MAX_ADDRESS_LENGTH,
+    MAX_AREA_NAME_LENGTH,
     MAX_DEADLINE_OFFSET_MS,
     MAX_DESCRIPTION_LENGTH,
     MAX_TITLE_LENGTH,

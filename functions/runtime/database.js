@@ -81,6 +81,7 @@ function runTransaction(callback) {
 }
 
 module.exports = {
+    PAGE_SIZE,
     forEachRecord,
     getAccountRef,
     getCollection,
