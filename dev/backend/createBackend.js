@@ -1,9 +1,10 @@
 const { initializeApp } = require('firebase-admin/app');
 const { CALLABLE_ACTIONS, createFunctions } = require('../../functions/createFunctions');
-const { LOOPBACK_HOST, PORTS, PROJECT_ID } = require('../endpoints');
+const { PROJECT_ID } = require('../endpoints');
 const { createDevCommands } = require('../functions/devTools');
 const { createFakeServices } = require('../functions/fakeServices');
 const { getStateDirectory } = require('../launcher/paths');
+const { setEmulatorEnvironment } = require('./emulatorProject');
 
 function getCallableName(action) {
     return Object.keys(CALLABLE_ACTIONS).find((name) => action in CALLABLE_ACTIONS[name]);
@@ -14,12 +15,7 @@ function getCallableName(action) {
  * Firestore emulators. Call it once per process. Sample data, tests and the simulation use it.
  */
 function createBackend({ clock, projectId = PROJECT_ID }) {
-    Object.assign(process.env, {
-        METADATA_SERVER_DETECTION: 'none',
-        GCLOUD_PROJECT: projectId,
-        FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
-        FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
-    });
+    setEmulatorEnvironment(projectId);
     initializeApp({ projectId });
     const services = createFakeServices({ clock, stateDirectory: getStateDirectory() });
     const functions = createFunctions(services);

@@ -1,9 +1,15 @@
 const { randomInt } = require('node:crypto');
 const { getAuth } = require('firebase-admin/auth');
+const { createAccount } = require('../../functions/accounts/createAccount');
 const { DAY_MS } = require('../../functions/domain/durations');
 const { getCompositeId } = require('../../functions/domain/ids');
 const { parseMobile } = require('../../functions/domain/phone');
-const { getAccountRef, getRecord, getRef } = require('../../functions/runtime/database');
+const {
+    getAccountRef,
+    getRecord,
+    getRef,
+    runTransaction,
+} = require('../../functions/runtime/database');
 const { createRandomId } = require('../../functions/runtime/randomId');
 const { AREAS } = require('../sample/areas');
 
@@ -52,6 +58,22 @@ function createDriver(backend) {
         return { id: userId, phone, name };
     }
 
+    /** A faster signUp: one write, with no one-time code, no profile and no Auth user. */
+    async function createUser({ referrerId = null } = {}) {
+        const phone = parseMobile(createPhoneNumber());
+        const id = await runTransaction((transaction) =>
+            createAccount(transaction, { phone, language: 'en', referrerId }),
+        );
+        return { id, phone, name: 'Test User' };
+    }
+
+    async function createSupportAgent() {
+        const agent = await createUser();
+        await getAuth().createUser({ uid: agent.id });
+        await getAuth().setCustomUserClaims(agent.id, { support: true });
+        return agent;
+    }
+
     /** Returns valid saveTask input; the task is in person if `fields.location` is set. */
     function createTaskInput(fields = {}) {
         return {
@@ -92,6 +114,11 @@ function createDriver(backend) {
         });
         await functions.offerWritten.run({ params: { offerId } });
         return offerId;
+    }
+
+    async function withdrawOffer(offerId) {
+        await getRef('offers', offerId).update({ status: 'withdrawn' });
+        await functions.offerWritten.run({ params: { offerId } });
     }
 
     async function startCheckout(poster, taskId, helper, { useCredit = false } = {}) {
@@ -138,7 +165,9 @@ function createDriver(backend) {
     return {
         ...backend,
         createJob,
+        createSupportAgent,
         createTaskInput,
+        createUser,
         getLatestCode,
         makeOffer,
         payOrder,
@@ -147,6 +176,7 @@ function createDriver(backend) {
         sendEvent,
         signUp,
         startCheckout,
+        withdrawOffer,
     };
 }
 

@@ -27,4 +27,18 @@ function createMemoryClock(initialOffsetMs = 0) {
     };
 }
 
-module.exports = { createFileClock, createMemoryClock };
+/** Creates a clock that ignores real time and gains 1 ms per reading, so that a run can be replayed. */
+function createSteppingClock() {
+    let nowMs = 0;
+    return {
+        now() {
+            nowMs += 1;
+            return nowMs;
+        },
+        advance(durationMs) {
+            nowMs += durationMs;
+        },
+    };
+}
+
+module.exports = { createFileClock, createMemoryClock, createSteppingClock };

@@ -100,6 +100,7 @@ function createFakePayments(clock) {
         const { record, isNew } = await createOnce('fakeTransfers', transferId, {
             ...fields,
             kind,
+            reference,
             statusChanges: scheduleStatuses(scenario),
         });
         if (isNew) {
@@ -123,6 +124,9 @@ function createFakePayments(clock) {
 
     async function getTransfer({ transferId }) {
         const transfer = await getRecord(getRef('fakeTransfers', transferId));
+        if (!transfer) {
+            throw new PaymentError('rejected', `transferId "${transferId}" does not exist`);
+        }
         return { transferId, status: getCurrentStatus(transfer, clock.now()) };
     }
 
@@ -131,6 +135,15 @@ function createFakePayments(clock) {
         const statusChanges = scheduleStatuses(ATTEMPT_SCENARIOS[scenario]);
         const attempt = { id: `pay_${createRandomId()}`, amountPaise, statusChanges };
         await getRef('fakeOrders', orderId).update({ attempts: FieldValue.arrayUnion(attempt) });
+        await queueWebhooks({ orderId }, statusChanges);
+    }
+
+    /** Does what the payer's bank does when it disputes the latest attempt on `orderId`. */
+    async function chargeBack({ orderId }) {
+        const { attempts } = await getRecord(getRef('fakeOrders', orderId));
+        const statusChanges = scheduleStatuses({ charged_back: 0 });
+        attempts.at(-1).statusChanges.push(...statusChanges);
+        await getRef('fakeOrders', orderId).update({ attempts });
         await queueWebhooks({ orderId }, statusChanges);
     }
 
@@ -143,6 +156,7 @@ function createFakePayments(clock) {
         getTransfer: withReplyFault(getTransfer),
         readWebhook,
         submitAttempt,
+        chargeBack,
     };
 }
 

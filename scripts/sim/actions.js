@@ -1,0 +1,171 @@
+const { ATTEMPT_SCENARIOS } = require('../../dev/functions/fakePayments');
+const { setFaults } = require('../../dev/functions/faults');
+const { FAULT_MODES } = require('../../dev/faultModes');
+const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../../functions/domain/durations');
+const { MAX_AMOUNT_PAISE, MIN_AMOUNT_PAISE } = require('../../functions/domain/money');
+const { DECISIONS_BY_CASE_KIND } = require('../../functions/domain/supportCases');
+const { getAccountRef, getRecord } = require('../../functions/runtime/database');
+const {
+    listCheckouts,
+    listOpenCases,
+    listPendingOffers,
+    listUsers,
+    selectTasks,
+} = require('./targets');
+
+const STATEMENT = { issueReason: 'other', text: 'The work is not as agreed.' };
+const CLOCK_JUMPS_MS = [
+    MINUTE_MS,
+    MINUTE_MS,
+    11 * MINUTE_MS,
+    31 * MINUTE_MS,
+    7 * HOUR_MS,
+    DAY_MS,
+    3 * DAY_MS,
+    8 * DAY_MS,
+];
+
+function drawAmount({ random }) {
+    return random.drawInteger(MIN_AMOUNT_PAISE, random.drawItem([30000, MAX_AMOUNT_PAISE]));
+}
+
+function drawTaskFields(world) {
+    const deadline = world.clock.now() + world.random.drawInteger(2, 240) * HOUR_MS;
+    return { budgetPaise: drawAmount(world), deadline };
+}
+
+async function addUser({ driver, users }, referrer) {
+    users.push(await driver.createUser({ referrerId: referrer?.id }));
+}
+
+async function deleteAccount(world, user) {
+    await world.driver.callAction(user, 'deleteAccount');
+    world.users = world.users.filter((other) => other !== user);
+    await addUser(world);
+}
+
+async function savePayoutDetails({ driver, random }, user) {
+    await driver.callAction(user, 'sendPayoutCode');
+    await driver.callAction(user, 'savePayoutDetails', {
+        details: {
+            method: 'upi',
+            holderName: user.name,
+            upiId: `user${random.drawInteger(1, 9)}@okaxis`,
+        },
+        code: await driver.getLatestCode(user.phone),
+    });
+}
+
+function makeOffer(world, task) {
+    const helper = world.random.drawItem(world.users.filter(({ id }) => id !== task.posterId));
+    return world.driver.makeOffer(helper, task.id, { amountPaise: drawAmount(world) });
+}
+
+async function postTaskWithOffer(world, poster) {
+    const id = await world.driver.postTask(poster, drawTaskFields(world));
+    await makeOffer(world, { id, posterId: poster.id });
+}
+
+function editTask(world, { id: taskId, posterId }) {
+    const task = world.driver.createTaskInput(drawTaskFields(world));
+    return world.driver.callAction({ id: posterId }, 'saveTask', { taskId, task });
+}
+
+function withdrawOffer({ driver }, offer) {
+    return driver.withdrawOffer(offer.id);
+}
+
+function checkPayment({ driver }, { poster, paymentId }) {
+    return driver.callAction(poster, 'checkPayment', { paymentId });
+}
+
+async function submitAttempt(world, checkout) {
+    const { driver, random } = world;
+    await driver.services.payments.submitAttempt({
+        orderId: checkout.order.orderId,
+        amountPaise: random.drawBoolean(0.05) ? drawAmount(world) : checkout.order.amountPaise,
+        scenario: random.drawBoolean(0.6) ? 'pay' : random.drawItem(Object.keys(ATTEMPT_SCENARIOS)),
+    });
+    // Otherwise the app was killed before it could check.
+    if (random.drawBoolean(0.75)) {
+        await checkPayment(world, checkout);
+    }
+}
+
+async function acceptOffer(world, { posterId, taskId, helperId, amountPaise }) {
+    const poster = { id: posterId };
+    const { credits } = await getRecord(getAccountRef(posterId));
+    const useCredit = world.random.drawBoolean(credits > 0 ? 0.8 : 0.05);
+    const response = await world.driver.callAction(poster, 'startCheckout', {
+        taskId,
+        helperId,
+        amountPaise,
+        useCredit,
+    });
+    if (!response.order) {
+        return;
+    }
+    const checkout = { ...response, poster, openedAtMs: world.clock.now() };
+    world.checkouts.push(checkout);
+    // Otherwise the sheet stays open, for a later submitAttempt.
+    if (world.random.drawBoolean(0.8)) {
+        await submitAttempt(world, checkout);
+    }
+}
+
+/** Creates the `run` of a task event that one of `roles` sends. */
+function createEventSender(event, roles, details) {
+    return ({ driver, random }, task) =>
+        driver.sendEvent({ id: task[`${random.drawItem(roles)}Id`] }, task.id, event, details);
+}
+
+function decideCase({ driver, random, agent }, { id: caseId, kind }) {
+    const decision = random.drawItem(DECISIONS_BY_CASE_KIND[kind]);
+    return driver.callAction(agent, 'decideCase', { caseId, decision, text: STATEMENT.text });
+}
+
+function advanceClock({ driver, random }) {
+    return driver.advanceClock(random.drawItem(CLOCK_JUMPS_MS));
+}
+
+async function advanceClockWithoutJobs({ clock, random }) {
+    clock.advance(random.drawItem(CLOCK_JUMPS_MS));
+}
+
+function changeFaults({ random }) {
+    return setFaults({
+        reply: random.drawBoolean(0.7) ? 'normal' : random.drawItem(FAULT_MODES.reply),
+        webhook: random.drawItem(FAULT_MODES.webhook),
+        transfer: random.drawItem(FAULT_MODES.transfer),
+    });
+}
+
+/**
+ * A step draws a row by `weight`, draws one of its `listTargets(world)`, if it has any, and calls
+ * `run(world, target)`.
+ */
+// prettier-ignore
+const ACTIONS = [
+    { name: 'signUpReferee',     weight: 1,  listTargets: listUsers,                   run: addUser },
+    { name: 'deleteAccount',     weight: 1,  listTargets: listUsers,                   run: deleteAccount },
+    { name: 'savePayoutDetails', weight: 4,  listTargets: listUsers,                   run: savePayoutDetails },
+    { name: 'postTaskWithOffer', weight: 9,  listTargets: listUsers,                   run: postTaskWithOffer },
+    { name: 'makeOffer',         weight: 3,  listTargets: selectTasks('open'),         run: makeOffer },
+    { name: 'editTask',          weight: 1,  listTargets: selectTasks('open'),         run: editTask },
+    { name: 'withdrawOffer',     weight: 1,  listTargets: listPendingOffers,           run: withdrawOffer },
+    { name: 'acceptOffer',       weight: 24, listTargets: listPendingOffers,           run: acceptOffer },
+    { name: 'submitAttempt',     weight: 5,  listTargets: listCheckouts,               run: submitAttempt },
+    { name: 'checkPayment',      weight: 3,  listTargets: listCheckouts,               run: checkPayment },
+    { name: 'markDone',          weight: 16, listTargets: selectTasks('assigned'),     run: createEventSender('markDone', ['helper']) },
+    { name: 'confirm',           weight: 10, listTargets: selectTasks('done_pending'), run: createEventSender('confirm', ['poster']) },
+    { name: 'withdraw',          weight: 2,  listTargets: selectTasks('assigned'),     run: createEventSender('withdraw', ['helper']) },
+    { name: 'answerIssue',       weight: 2,  listTargets: selectTasks('disputed'),     run: createEventSender('answerIssue', ['poster', 'helper'], STATEMENT) },
+    { name: 'raiseIssue',        weight: 3,  listTargets: selectTasks('assigned', 'done_pending'),         run: createEventSender('raiseIssue', ['poster', 'helper'], STATEMENT) },
+    { name: 'cancel',            weight: 3,  listTargets: selectTasks('open', 'assigned', 'done_pending'), run: createEventSender('cancel', ['poster']) },
+    { name: 'decideCase',        weight: 5,  listTargets: listOpenCases,               run: decideCase },
+    { name: 'advanceClock',            weight: 9, run: advanceClock },
+    { name: 'advanceClockWithoutJobs', weight: 1, run: advanceClockWithoutJobs },
+    { name: 'changeFaults',            weight: 4, run: changeFaults },
+];
+
+module.exports = { ACTIONS, addUser };

@@ -1,0 +1,41 @@
+const { runWithCrash } = require('../../dev/backend/runWithCrash');
+const { ACTIONS } = require('./actions');
+
+const CRASH_PROBABILITY = 0.2;
+// A scheduled run reads orders first, so transfers need a crash point of their own.
+const CRASH_POINTS = [
+    ['createOrder', 'savePayee'],
+    ['getOrder'],
+    ['payOut', 'refund'],
+    ['payOut', 'refund', 'getTransfer'],
+];
+
+/** Draws an action that has a target in the current state. */
+async function drawStep(world) {
+    while (true) {
+        const action = world.random.drawWeightedItem(ACTIONS);
+        const targets = action.listTargets ? await action.listTargets(world) : [null];
+        if (targets.length > 0) {
+            return { action, target: world.random.drawItem(targets) };
+        }
+    }
+}
+
+/** Resolves to 'ok', 'crashed' or the reason of a refusal; rejects on an unnamed error. */
+async function runStep(world, { action, target }) {
+    const { driver, random } = world;
+    const crashPoint = random.drawBoolean(CRASH_PROBABILITY) ? random.drawItem(CRASH_POINTS) : [];
+    try {
+        const hasCrashed = await runWithCrash(driver.services.payments, crashPoint, () =>
+            action.run(world, target),
+        );
+        return hasCrashed ? 'crashed' : 'ok';
+    } catch (error) {
+        if (!error.details?.reason) {
+            throw error;
+        }
+        return error.details.reason;
+    }
+}
+
+module.exports = { drawStep, runStep };
