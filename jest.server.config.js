@@ -1,0 +1,10 @@
+module.exports = {
+    testEnvironment: 'node',
+    roots: ['<rootDir>/__tests__/server'],
+    testMatch: ['**/*.test.js'],
+    transform: {},
+    // Workers mostly wait for the emulator, so this does not follow the number of cores.
+    maxWorkers: 3,
+    // The emulator takes about 3 s to resolve each collision between transactions.
+    testTimeout: 60000,
+};

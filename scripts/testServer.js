@@ -1,0 +1,13 @@
+const { getWorkerProjectId } = require('../__tests__/server/harness/projectIds');
+const { startEmptyEmulators } = require('../dev/launcher/emulators');
+const { runProcess, runScript } = require('../dev/launcher/processes');
+const { maxWorkers } = require('../jest.server.config');
+const { assertIndexesDeclared } = require('./checkIndexes');
+
+runScript(async () => {
+    await startEmptyEmulators('server', ['auth', 'firestore']);
+    await runProcess('jest', ['--config', 'jest.server.config.js', ...process.argv.slice(2)]);
+    await assertIndexesDeclared(
+        Array.from({ length: maxWorkers }, (_, index) => getWorkerProjectId(index + 1)),
+    );
+});
