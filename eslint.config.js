@@ -64,6 +64,8 @@ module.exports = defineConfig([
                 'error',
                 {
                     mode: 'jsx-only',
+                    // A camelCase word is an identifier, and a string with no letter needs no translation.
+                    words: { exclude: ['[a-z][A-Za-z_-]*', /^\P{L}+$/u] },
                     'jsx-attributes': {
                         include: ['label', 'title', 'message', 'hint', 'placeholder', 'aria-label'],
                     },

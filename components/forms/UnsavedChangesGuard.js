@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ConfirmDialog from '../ui/ConfirmDialog';
+
+/** Asks before a back button or gesture discards what was typed into `form`. */
+export default function UnsavedChangesGuard({ form }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { isDirty } = useFormState({ control: form.control });
+    const [blockedAction, setBlockedAction] = useState(null);
+    usePreventRemove(isDirty && !form.isSaving, ({ data }) => setBlockedAction(data.action));
+    if (!blockedAction) {
+        return null;
+    }
+    return (
+        <ConfirmDialog
+            isDestructive
+            title={t('unsaved.title')}
+            message={t('unsaved.message')}
+            confirmLabel={t('unsaved.confirm')}
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onClose={() => setBlockedAction(null)}
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatRupees } from '../../functions/domain/money';
+import { formatDayAndTime } from '../../helpers/dates';
+import { formatTaskLocation } from '../../helpers/taskText';
+import useAppTheme from '../../hooks/useAppTheme';
+import PhotoStrip from '../media/PhotoStrip';
+import VoicePlayer from '../media/VoicePlayer';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import IconText from '../ui/IconText';
+import CategoryIcon from './CategoryIcon';
+import StatusBadge from './StatusBadge';
+
+export default function TaskSummary({ task }) {
+    const { t } = useTranslation();
+    const { tw } = useAppTheme();
+    return (
+        <Card>
+            <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
+                <CategoryIcon category={task.category} />
+                <AppText variant="strong" colour="muted" style={tw`grow`}>
+                    {t(`categories.${task.category}`)}
+                </AppText>
+                <View style={tw`max-w-full`}>
+                    <StatusBadge status={task.status} />
+                </View>
+            </View>
+            <AppText role="heading" variant="title">
+                {task.title}
+            </AppText>
+            {task.description !== '' && <AppText selectable>{task.description}</AppText>}
+            {task.voiceUrl && <VoicePlayer url={task.voiceUrl} secs={task.voiceSecs} />}
+            <PhotoStrip urls={task.imageUrls} />
+            <View
+                style={tw`flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-accentSoft px-4 py-2.5`}
+            >
+                <AppText variant="label" colour="accentInk">
+                    {t(task.negotiable ? 'task.negotiableBudget' : 'task.fixedBudget')}
+                </AppText>
+                <AppText variant="title">{formatRupees(task.budgetPaise)}</AppText>
+            </View>
+            <IconText
+                variant="body"
+                icon="clock-outline"
+                label={t('task.due', { time: formatDayAndTime(task.deadline) })}
+            />
+            <IconText
+                variant="body"
+                icon={task.mode === 'online' ? 'web' : 'map-marker-outline'}
+                label={formatTaskLocation(task)}
+            />
+        </Card>
+    );
+}

@@ -1,0 +1,32 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { getService } from '../services';
+import { callAction } from './callable';
+import { i18n } from './i18n';
+
+export function sendSignInCode({ phone, inviteCode }) {
+    return callAction('accounts', 'sendSignInCode', { phone, inviteCode, language: i18n.language });
+}
+
+/** Signs in. Returns what became of the invite code: a key under `referral`, or null. */
+export async function signInWithCode({ phone, inviteCode, code }) {
+    const input = { phone, inviteCode, code, language: i18n.language };
+    const { token, referral } = await callAction('accounts', 'verifySignInCode', input);
+    await signInWithCustomToken(getService('firebase').auth, token);
+    return referral;
+}
+
+export function signOutUser() {
+    return signOut(getService('firebase').auth);
+}
+
+export function listenToUserId(onChange) {
+    return onAuthStateChanged(getService('firebase').auth, (user) => onChange(user?.uid ?? null));
+}
+
+export async function fetchHasSupportRole() {
+    const { auth } = getService('firebase');
+    await auth.authStateReady();
+    // Forces a refresh, because a role granted since the last token is not in it.
+    const { claims } = await auth.currentUser.getIdTokenResult(true);
+    return claims.support === true;
+}

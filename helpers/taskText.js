@@ -1,0 +1,18 @@
+import { shownKm } from '../functions/domain/geo';
+import { getLocalName, i18n } from './i18n';
+
+/** Returns "Online", the area's name, or with `origin` the distance and the area's name. */
+export function formatTaskLocation(task, origin) {
+    if (task.mode === 'online') {
+        return i18n.t('modes.online');
+    }
+    const areaName = getLocalName(task.areaNames);
+    return origin
+        ? `${i18n.t('units.km', { km: shownKm(origin, task).toFixed(1) })} · ${areaName}`
+        : areaName;
+}
+
+/** Returns the agreed amount of an assigned task, and otherwise its budget. */
+export function getTaskPaise(task) {
+    return task.helperId ? task.agreedPaise : task.budgetPaise;
+}

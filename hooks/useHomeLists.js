@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { getMadeOffersSource } from '../helpers/offers';
+import { getOwnTasksSource, isActiveTask } from '../helpers/tasks';
+import { useIsOffline } from '../stores/connection';
+import { fetchJobContacts, useJobContacts } from '../stores/jobContacts';
+import { useUserId } from '../stores/session';
+import useLiveList from './useLiveList';
+import useStableValue from './useStableValue';
+
+// Saves the contacts ahead of need, and erases each when its job ends.
+function useJobContactSync(taskLists) {
+    const isOffline = useIsOffline();
+    const isLoaded = taskLists.every((list) => !list.isFromCache);
+    const activeTaskIds = useStableValue(
+        isLoaded
+            ? taskLists
+                  .flatMap((list) => list.items)
+                  .filter(isActiveTask)
+                  .map(({ id }) => id)
+            : null,
+    );
+    useEffect(() => {
+        let isCurrent = true;
+        if (activeTaskIds && !isOffline) {
+            fetchJobContacts(activeTaskIds).then(
+                (contacts) => isCurrent && useJobContacts.setState({ contacts }),
+                // The next reconnection or change of jobs runs this again.
+                () => {},
+            );
+        }
+        return () => {
+            isCurrent = false;
+        };
+    }, [activeTaskIds, isOffline]);
+}
+
+/** Orders My work as active jobs, pending offers, past jobs and declined offers. */
+function mergeWorkLists(jobs, offers) {
+    const toRows = (section, items) => items.map((item) => ({ id: item.id, section, item }));
+    const filterOffers = (status) => offers.items.filter((offer) => offer.status === status);
+    return {
+        items: jobs.items &&
+            offers.items && [
+                ...toRows('activeJobs', jobs.items.filter(isActiveTask)),
+                ...toRows('pendingOffers', filterOffers('pending')),
+                ...toRows(
+                    'pastJobs',
+                    jobs.items.filter((task) => !isActiveTask(task)),
+                ),
+                ...toRows('declinedOffers', jobs.hasMore ? [] : filterOffers('declined')),
+            ],
+        hasMore: jobs.hasMore || offers.hasMore,
+        error: jobs.error ?? offers.error,
+        loadMore: () => [jobs, offers].forEach((list) => list.loadMore()),
+        retry: () => [jobs, offers].forEach((list) => list.retry()),
+    };
+}
+
+export default function useHomeLists() {
+    const userId = useUserId();
+    const postedTasks = useLiveList(getOwnTasksSource(userId, 'poster'));
+    const jobs = useLiveList(getOwnTasksSource(userId, 'helper'));
+    const offers = useLiveList(getMadeOffersSource(userId));
+    useJobContactSync([postedTasks, jobs]);
+    return { postedTasks, work: mergeWorkLists(jobs, offers) };
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { inviteCodeSchema } from '../functions/domain/inviteCode';
+import { mobileSchema } from '../functions/domain/phone';
+import { sendSignInCode } from '../helpers/auth';
+import { usePendingLinks } from '../stores/pendingLinks';
+import useSchemaForm from './useSchemaForm';
+
+const phoneFormSchema = z.object({
+    phone: mobileSchema,
+    inviteCode: z.preprocess((text) => text.trim() || null, inviteCodeSchema.nullable()),
+});
+
+/** The Welcome form. Calls `onCodeSent(phone)` once the SMS is on its way. */
+export default function usePhoneForm(onCodeSent) {
+    const savedInviteCode = usePendingLinks((links) => links.inviteCode);
+    const form = useSchemaForm({
+        schema: phoneFormSchema,
+        defaultValues: { phone: '', inviteCode: savedInviteCode },
+        async onSubmit({ phone, inviteCode }) {
+            await sendSignInCode({ phone, inviteCode });
+            usePendingLinks.setState({ inviteCode: inviteCode ?? '' });
+            onCodeSent(phone);
+        },
+    });
+
+    // An invite link can arrive while this form is open.
+    const { setValue } = form;
+    useEffect(() => setValue('inviteCode', savedInviteCode), [setValue, savedInviteCode]);
+
+    return { ...form, hasSavedInviteCode: savedInviteCode !== '' };
+}

@@ -1,0 +1,18 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useForm } from 'react-hook-form';
+import useAction from './useAction';
+
+/**
+ * A react-hook-form form validated by a zod `schema`. It adds `submit`, which passes the parsed
+ * values to `onSubmit`, and that call's `isSaving` and `submitError`.
+ */
+export default function useSchemaForm({ schema, defaultValues, onSubmit }) {
+    const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
+    const { run, isRunning, error } = useAction(onSubmit);
+    return {
+        ...form,
+        submit: () => form.handleSubmit((values) => run(values))(),
+        isSaving: isRunning,
+        submitError: error,
+    };
+}

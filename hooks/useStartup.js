@@ -1,0 +1,45 @@
+import { NotoSansTelugu_400Regular } from '@expo-google-fonts/noto-sans-telugu/400Regular';
+import { NotoSansTelugu_600SemiBold } from '@expo-google-fonts/noto-sans-telugu/600SemiBold';
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { listenToLinks } from '../helpers/links';
+import { deferLink } from '../stores/pendingLinks';
+import { waitForHydration } from '../stores/persistedStore';
+
+const FONTS = {
+    Poppins_400Regular,
+    Poppins_600SemiBold,
+    NotoSansTelugu_400Regular,
+    NotoSansTelugu_600SemiBold,
+    MaterialDesignIcons,
+};
+
+SplashScreen.preventAutoHideAsync();
+
+/** Returns true once the bundled fonts and the saved stores are loaded. It uses no network. */
+export default function useStartup() {
+    const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const [isHydrated, setIsHydrated] = useState(false);
+    const isReady = isHydrated && (areFontsLoaded || Boolean(fontError));
+
+    useEffect(() => {
+        // deferLink needs the saved session, and must run before the navigator reads the link.
+        const subscription = waitForHydration().then(() => listenToLinks(deferLink));
+        subscription.then(() => setIsHydrated(true));
+        return () => {
+            subscription.then((unsubscribe) => unsubscribe());
+        };
+    }, []);
+
+    useEffect(() => {
+        if (isReady) {
+            SplashScreen.hide();
+        }
+    }, [isReady]);
+
+    return isReady;
+}

@@ -1,0 +1,33 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CATEGORIES } from '../functions/domain/categories';
+import { playSuccessHaptic } from '../helpers/haptics';
+import { taskFormSchema } from '../helpers/taskForm';
+import { saveTask } from '../helpers/tasks';
+import { useIsUploading } from '../stores/uploads';
+import useSchemaForm from './useSchemaForm';
+
+/** The form behind Post Task and Edit Task. */
+export default function useTaskForm({ taskId, defaultValues, onSaved }) {
+    const { t } = useTranslation();
+    const form = useSchemaForm({
+        schema: taskFormSchema,
+        defaultValues,
+        async onSubmit(task) {
+            await saveTask(taskId, task);
+            playSuccessHaptic();
+            onSaved();
+        },
+    });
+    const attachments = useWatch({ control: form.control, name: ['photos', 'voiceNotes'] }).flat();
+
+    /** Fills the title for `category`, unless the user has written one. */
+    function suggestTitle(category) {
+        const title = form.getValues('title').trim();
+        if (title === '' || CATEGORIES.some((other) => title === t(`suggestedTitles.${other}`))) {
+            form.setValue('title', t(`suggestedTitles.${category}`), { shouldValidate: true });
+        }
+    }
+
+    return { ...form, suggestTitle, isUploading: useIsUploading(attachments) };
+}

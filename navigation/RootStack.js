@@ -1,0 +1,88 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+import PendingState from '../components/ui/PendingState';
+import useAppTheme from '../hooks/useAppTheme';
+import useSessionSync from '../hooks/useSessionSync';
+import { getSessionStatus, useSession } from '../stores/session';
+import MainTabs from './MainTabs';
+import { createLinkingOptions } from './linking';
+import { STACK_ROUTES } from './routes';
+
+// Phones do this by default. In a browser it keeps hidden screens out of the focus order.
+enableScreens();
+
+const Stack = createStackNavigator();
+
+const SCREENS_BY_STATUS = {
+    signedOut: (
+        <>
+            <Stack.Screen
+                name="Welcome"
+                getComponent={() => require('../screens/WelcomeScreen').default}
+            />
+            <Stack.Screen
+                name="SignInCode"
+                getComponent={() => require('../screens/SignInCodeScreen').default}
+            />
+        </>
+    ),
+    needsProfile: (
+        <Stack.Screen
+            name="ProfileSetup"
+            getComponent={() => require('../screens/ProfileSetupScreen').default}
+        />
+    ),
+    ready: (
+        <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {Object.entries(STACK_ROUTES).map(([name, { load }]) => (
+                // The id gives each task or user its own screen, with its own state.
+                <Stack.Screen
+                    key={name}
+                    name={name}
+                    getComponent={() => load().default}
+                    getId={({ params }) => JSON.stringify(params)}
+                />
+            ))}
+        </>
+    ),
+};
+
+export default function RootStack() {
+    const { tw, colours, isDark } = useAppTheme();
+    const status = useSession(getSessionStatus);
+    const { error, retry } = useSessionSync();
+    const prefersReducedMotion = useReducedMotion();
+    const [linking] = useState(createLinkingOptions);
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return (
+        <NavigationContainer
+            linking={linking}
+            documentTitle={{ enabled: false }}
+            theme={{
+                ...baseTheme,
+                colors: { ...baseTheme.colors, background: colours.background },
+            }}
+        >
+            {status === 'loading' ? (
+                <SafeAreaView style={tw`flex-1 justify-center bg-background p-4`}>
+                    <PendingState error={error} onRetry={retry} />
+                </SafeAreaView>
+            ) : (
+                <Stack.Navigator
+                    screenOptions={{
+                        headerShown: false,
+                        cardStyle: tw`flex-1`,
+                        ...(prefersReducedMotion && { animation: 'none' }),
+                    }}
+                >
+                    {SCREENS_BY_STATUS[status]}
+                </Stack.Navigator>
+            )}
+        </NavigationContainer>
+    );
+}

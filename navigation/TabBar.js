@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import AppText from '../components/ui/AppText';
+import Icon from '../components/ui/Icon';
+import Touchable from '../components/ui/Touchable';
+import useAppTheme from '../hooks/useAppTheme';
+
+// The library's bar has a fixed height, which clips Hindi and Telugu labels.
+export default function TabBar({ state, descriptors, navigation, insets }) {
+    const { tw } = useAppTheme();
+    return (
+        <View
+            role="tablist"
+            style={[tw`flex-row border-t border-line bg-surface`, { paddingBottom: insets.bottom }]}
+        >
+            {state.routes.map((route, index) => {
+                const { title, icon } = descriptors[route.key].options;
+                const isSelected = index === state.index;
+                const colour = isSelected ? 'primary' : 'muted';
+                return (
+                    <Touchable
+                        key={route.key}
+                        role="tab"
+                        aria-selected={isSelected}
+                        onPress={() => navigation.navigate(route.name)}
+                        style={tw`flex-1 items-center gap-0.5 pb-1.5 pt-2`}
+                    >
+                        <View
+                            style={tw`rounded-2xl px-4 py-0.5 ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}
+                        >
+                            <Icon
+                                name={isSelected ? icon : `${icon}-outline`}
+                                size={24}
+                                colour={colour}
+                            />
+                        </View>
+                        <AppText variant="micro" colour={colour} maxFontSizeMultiplier={1.3}>
+                            {title}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

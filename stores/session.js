@@ -1,0 +1,35 @@
+import { createUserStore, resetUserStores } from './persistedStore';
+
+/** Saved, so that the app opens on Home before Firebase has reached the network. */
+export const useSession = createUserStore('session', {
+    userId: null,
+    profile: null,
+    account: null,
+});
+
+/** Erases everything of the previous user when the user changes. `userId` is null if signed out. */
+export function setSessionUser(userId) {
+    if (userId !== useSession.getState().userId) {
+        resetUserStores();
+        useSession.setState({ userId });
+    }
+}
+
+/** Returns 'signedOut', 'loading', 'needsProfile' or 'ready'. */
+export function getSessionStatus({ userId, profile, account }) {
+    if (!userId) {
+        return 'signedOut';
+    }
+    if (!profile?.id || !account?.id) {
+        return 'loading';
+    }
+    return profile.name && account.homeNames ? 'ready' : 'needsProfile';
+}
+
+export function useUserId() {
+    return useSession((session) => session.userId);
+}
+
+export function useAccount() {
+    return useSession((session) => session.account);
+}
