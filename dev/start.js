@@ -57,7 +57,7 @@ function printInstructions(isLan) {
     for (const { phone, name, summary } of FEATURED_ACCOUNTS) {
         console.log(`  ${phone}  ${name}, ${summary}`);
     }
-    console.log('The code arrives under "Dev tools", at the top of the app.');
+    console.log('The code arrives under "Dev tools", at the bottom of the app.');
     console.log(`\nFunction logs: ${getEmulatorLogPath()}. Ctrl-C saves the data and stops.\n`);
 }
 

@@ -1,4 +1,5 @@
 const { DAY_MS, HOUR_MS } = require('../../functions/domain/durations');
+const { getDayKey } = require('../../functions/domain/indiaTime');
 const { PAISE_PER_RUPEE } = require('../../functions/domain/money');
 const { createBackend } = require('../backend/createBackend');
 const { createDriver } = require('../backend/createDriver');
@@ -31,7 +32,8 @@ async function signUpPeople(driver) {
 
 function getTaskFields(sample, index, nowMs) {
     const area = AREAS[sample.area];
-    const deadlineHours = sample.status === 'expired' ? 2 : 20 + ((index * 29) % 120);
+    const deadlineDay = getDayKey(nowMs + (2 + (index % 4)) * DAY_MS);
+    const deadline = Date.parse(`${deadlineDay}T${10 + (index % 9)}:00+05:30`);
     return {
         title: sample.title,
         category: sample.category,
@@ -43,7 +45,7 @@ function getTaskFields(sample, index, nowMs) {
             : null,
         addressText: `Flat ${201 + index}, Lake View Residency`,
         landmark: 'Opposite the water tank',
-        deadline: (Math.ceil(nowMs / HOUR_MS) + deadlineHours) * HOUR_MS,
+        deadline: sample.status === 'expired' ? nowMs + 2 * HOUR_MS : deadline,
     };
 }
 

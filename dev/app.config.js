@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { expo: rootConfig } = require('../app.json');
+
+// Asset paths are relative to the project, which here is one directory below the root.
+const config = JSON.parse(JSON.stringify(rootConfig), (key, value) =>
+    typeof value === 'string' && value.startsWith('./') ? path.join(__dirname, '..', value) : value,
+);
+
+module.exports = {
+    ...config,
+    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+    android: { ...config.android, package: `${config.android.package}.dev` },
+};

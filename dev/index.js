@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { provideServices } from '../services';
+import { bundledPlaceSearch } from '../services/placeSearch';
+import DevApp from './app/DevApp';
+import { devClock } from './app/devState';
+import { EMULATOR_HOST, createEmulatorClient } from './app/emulatorClient';
+import { fakeMediaStore } from './app/fakeMediaStore';
+import { fakePaymentSheet } from './app/fakePaymentSheet';
+import { getFunctionUrl } from './endpoints';
+
+provideServices({
+    clock: devClock,
+    config: { linkBaseUrl: getFunctionUrl('pages', EMULATOR_HOST) },
+    firebase: createEmulatorClient(),
+    mediaStore: fakeMediaStore,
+    paymentSheet: fakePaymentSheet,
+    placeSearch: bundledPlaceSearch,
+});
+
+registerRootComponent(DevApp);
