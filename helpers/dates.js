@@ -44,7 +44,7 @@ export function listTimePresets(nowMs) {
             name: 'inThreeHours',
             timeMs: Math.ceil((nowMs + 3 * HOUR_MS) / PRESET_STEP_MS) * PRESET_STEP_MS,
         },
-        { name: 'tonight', timeMs: new Date(nowMs).setHours(21, 0, 0, 0) },
+        { name: 'tonight', timeMs: new Date(nowMs).setHours(20, 0, 0, 0) },
         { name: 'tomorrow', timeMs: addDays(nowMs, 1).setHours(18, 0, 0, 0) },
     ];
     return presets.filter(

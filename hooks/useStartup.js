@@ -7,8 +7,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { listenToLinks } from '../helpers/links';
+import { waitForHydration } from '../stores/hydration';
 import { deferLink } from '../stores/pendingLinks';
-import { waitForHydration } from '../stores/persistedStore';
 
 const FONTS = {
     Poppins_400Regular,

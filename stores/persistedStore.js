@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 const STORAGE_VERSION = 1;
 const hydrations = [];
 const userStores = [];
+let hasStarted = false;
 
 function getTypeName(value) {
     return Object.prototype.toString.call(value);
@@ -21,6 +22,9 @@ function mergeStoredState(storedState, defaultState) {
 
 /** Creates a zustand store that is saved in AsyncStorage under `sameep.<name>`. */
 export function createPersistedStore(name, defaultState) {
+    if (hasStarted) {
+        throw new Error(`Store "${name}" must be imported by stores/hydration.js`);
+    }
     let finishHydration;
     hydrations.push(
         new Promise((resolve) => {
@@ -51,5 +55,6 @@ export function resetUserStores() {
 }
 
 export function waitForHydration() {
+    hasStarted = true;
     return Promise.all(hydrations);
 }
