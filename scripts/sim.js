@@ -9,6 +9,8 @@ const { SetupError, runScript } = require('../dev/launcher/processes');
 const USAGE = 'Usage: npm run sim -- [--seed <text>] [--steps <count>] [--episode <number>]';
 // The emulator scans a collection for each query, so short episodes on cleared data are faster.
 const EPISODE_STEP_COUNT = 100;
+// A shard spends part of each step waiting for the emulator.
+const SHARD_COUNT = Math.ceil(1.5 * availableParallelism());
 
 const positiveInteger = z.coerce.number().int().positive();
 const optionsSchema = z.object({
@@ -65,7 +67,7 @@ runScript(async () => {
 
     const startTimeMs = Date.now();
     const totals = {};
-    const shardCount = Math.min(availableParallelism(), queue.length);
+    const shardCount = Math.min(SHARD_COUNT, queue.length);
     await Promise.all(
         Array.from({ length: shardCount }, (_, index) =>
             runShard(`demo-sim-${index + 1}`, queue, totals),
