@@ -20,6 +20,31 @@ service cloud.firestore {
             return isUser(userId) && !getData('users', userId).suspended;
         }
 
+        function canWriteAs(userId) {
+            return isActiveUser(userId)
+                && getData('users', userId).get('mutedUntil', request.time) <= request.time;
+        }
+
+        function hasBlocked(userId, otherId) {
+            return otherId in get(/databases/$(database)/documents/users/$(userId)/private/account).data.blockedIds;
+        }
+
+        function isUnblockedPair(firstId, secondId) {
+            return !hasBlocked(firstId, secondId) && !hasBlocked(secondId, firstId);
+        }
+
+        function hasDocument(collectionId, id) {
+            return exists(/databases/$(database)/documents/$(collectionId)/$(id));
+        }
+
+        // A thread's id is `{taskId}_{helperId}`. Reading the thread itself here would end a
+        // listener that opens before the first message.
+        function isThreadMember(threadId) {
+            let ids = threadId.split('_');
+            return threadId == ids[0] + '_' + ids[1]
+                && (isUser(ids[1]) || isUser(getData('tasks', ids[0]).posterId));
+        }
+
         function isPaged() {
             return request.query.limit <= 50;
         }
@@ -46,6 +71,11 @@ service cloud.firestore {
                 && !upload.isRemoving;
         }
 
+        function hasValidVoiceNote(data) {
+            return (data.voiceUrl == null && data.voiceSecs == null)
+                || (isOwnUpload(data.voiceUrl, ['m4a', 'webm']) && isInRange(data.voiceSecs, 1, 120));
+        }
+
         match /users/{userId} {
             function isValidProfile(profile) {
                 return isText(profile.name, 2, 50)
@@ -65,6 +95,16 @@ service cloud.firestore {
                 && isValidProfile(request.resource.data);
 
             match /private/account {
+                function isValidAlerts(alerts) {
+                    return alerts.size() == 6
+                        && alerts.isAvailable is bool
+                        && alerts.includesOnline is bool
+                        && alerts.hasQuietHours is bool
+                        && alerts.radiusKm in [2, 5, 10, 25]
+                        && isInRange(alerts.quietFromHour, 0, 23)
+                        && isInRange(alerts.quietToHour, 0, 23);
+                }
+
                 function isValidHome(account) {
                     return isInRange(account.homeLat, 6, 38)
                         && isInRange(account.homeLng, 68, 98)
@@ -82,6 +122,17 @@ service cloud.firestore {
                 allow update: if isUser(userId)
                     && changesOnly(['homeLat', 'homeLng', 'homeLabel', 'homeNames'])
                     && isValidHome(request.resource.data);
+                allow update: if isUser(userId)
+                    && changesOnly(['alerts'])
+                    && isValidAlerts(request.resource.data.alerts);
+                allow update: if isUser(userId)
+                    && changesOnly(['blockedIds'])
+                    && request.resource.data.blockedIds.size() <= 500
+                    && request.resource.data.blockedIds.join('').size() <= 500 * 64;
+                allow update: if isUser(userId)
+                    && changesOnly(['termsVersion', 'termsAcceptedAt'])
+                    && request.resource.data.termsVersion is int
+                    && request.resource.data.termsAcceptedAt == request.time;
             }
 
             match /private/earnings {
@@ -92,10 +143,22 @@ service cloud.firestore {
                 allow list: if isUser(userId) && isPaged();
             }
 
+            match /sanctions/{sanctionId} {
+                allow get: if isUser(userId);
+            }
+
+            match /pushTokens/{tokenHash} {
+                allow create, update: if isUser(userId)
+                    && request.resource.data.keys().hasOnly(['token', 'updatedAt'])
+                    && isText(request.resource.data.token, 1, 4096)
+                    && request.resource.data.updatedAt == request.time;
+                allow delete: if isUser(userId);
+            }
+
             match /readMarkers/{markerId} {
                 allow get: if isUser(userId);
                 allow create, update: if isUser(userId)
-                    && markerId == 'notices'
+                    && (markerId == 'notices' || isThreadMember(markerId))
                     && request.resource.data.keys().hasOnly(['readAt'])
                     && request.resource.data.readAt is timestamp;
             }
@@ -107,13 +170,14 @@ service cloud.firestore {
             }
 
             function hasDocumentOnTask(collectionId) {
-                return exists(/databases/$(database)/documents/$(collectionId)/$(taskId + '_' + request.auth.uid));
+                return hasDocument(collectionId, taskId + '_' + request.auth.uid);
             }
 
             allow get: if isSignedIn()
                 && (resource.data.status == 'open'
                     || isParty(resource.data)
-                    || hasDocumentOnTask('offers'));
+                    || (!resource.data.get('isHidden', false)
+                        && (hasDocumentOnTask('offers') || hasDocumentOnTask('threads'))));
             allow list: if isSignedIn() && isPaged()
                 && (resource.data.status == 'open' || isParty(resource.data));
 
@@ -121,6 +185,10 @@ service cloud.firestore {
                 allow get: if isUser(getData('tasks', taskId).posterId);
                 allow get: if isUser(getData('tasks', taskId).helperId)
                     && getData('tasks', taskId).status in ['assigned', 'done_pending', 'disputed'];
+            }
+
+            match /private/start {
+                allow get: if isUser(getData('tasks', taskId).posterId);
             }
 
             match /events/{eventId} {
@@ -134,7 +202,8 @@ service cloud.firestore {
                 let task = getData('tasks', offer.taskId);
                 return offer.keys().hasOnly([
                         'taskId', 'helperId', 'posterId', 'taskRevision', 'amountPaise',
-                        'message', 'status', 'createdAt', 'updatedAt'
+                        'message', 'voiceUrl', 'voiceSecs', 'availableAt', 'status',
+                        'createdAt', 'updatedAt'
                     ])
                     && offerId == offer.taskId + '_' + offer.helperId
                     && offer.status == 'pending'
@@ -147,17 +216,21 @@ service cloud.firestore {
                     && offer.amountPaise is int
                     && isInRange(offer.amountPaise, 5000, 10000000)
                     && (task.negotiable || offer.amountPaise == task.budgetPaise)
-                    && isText(offer.message, 0, 300);
+                    && isText(offer.message, 0, 300)
+                    && hasValidVoiceNote(offer)
+                    && (offer.availableAt == null
+                        || offer.availableAt <= request.time + duration.value(90, 'd'))
+                    && isUnblockedPair(offer.helperId, offer.posterId);
             }
 
             allow get: if isUser(offerId.split('_')[1]) || isUser(resource.data.posterId);
             allow list: if isPaged()
                 && (isUser(resource.data.helperId) || isUser(resource.data.posterId));
-            allow create: if isActiveUser(request.resource.data.helperId)
+            allow create: if canWriteAs(request.resource.data.helperId)
                 && isValidOffer(request.resource.data)
                 && request.resource.data.createdAt == request.time
                 && getData('tasks', request.resource.data.taskId).offerCount < 100;
-            allow update: if isActiveUser(resource.data.helperId)
+            allow update: if canWriteAs(resource.data.helperId)
                 && isValidOffer(request.resource.data)
                 && request.resource.data.createdAt == resource.data.createdAt;
             allow update: if isUser(resource.data.helperId)
@@ -167,9 +240,53 @@ service cloud.firestore {
                 && request.resource.data.updatedAt == request.time;
         }
 
+        match /threads/{threadId} {
+            allow get: if isThreadMember(threadId);
+            allow list: if isSignedIn() && isPaged()
+                && (request.auth.uid in resource.data.members
+                    || request.auth.uid in resource.data.unreadBy);
+
+            match /messages/{messageId} {
+                // A helper may start a chat on an open task; either side may once an offer or
+                // the thread exists.
+                function canChat() {
+                    let task = getData('tasks', threadId.split('_')[0]);
+                    let helperId = threadId.split('_')[1];
+                    return helperId != task.posterId
+                        && isUnblockedPair(helperId, task.posterId)
+                        && ((request.auth.uid == helperId && task.status == 'open')
+                            || hasDocument('threads', threadId)
+                            || hasDocument('offers', threadId));
+                }
+
+                function isValidMessage(message) {
+                    return message.size() == 8
+                        && message.createdAt == request.time
+                        && isText(message.text, 0, 2000)
+                        && (message.imageUrl == null || isOwnUpload(message.imageUrl, ['jpg']))
+                        && hasValidVoiceNote(message)
+                        && (message.phraseKey == null || message.phraseKey.matches('[A-Za-z]{1,40}'))
+                        && (message.phraseValue == null
+                            || (message.phraseValue is int && isInRange(message.phraseValue, 1, 9999999999999)))
+                        && [message.text, message.imageUrl, message.voiceUrl, message.phraseKey] != ['', null, null, null];
+                }
+
+                allow get: if isThreadMember(threadId);
+                allow list: if isThreadMember(threadId) && isPaged();
+                allow create: if isThreadMember(threadId)
+                    && canWriteAs(request.resource.data.senderId)
+                    && canChat()
+                    && isValidMessage(request.resource.data);
+            }
+        }
+
         match /reviews/{reviewId} {
-            allow get: if isSignedIn();
-            allow list: if isSignedIn() && isPaged();
+            allow get: if isUser(reviewId.split('_')[1]) || (isSignedIn() && !resource.data.isHidden);
+            allow list: if isSignedIn() && isPaged() && resource.data.isHidden == false;
+        }
+
+        match /reports/{reportId} {
+            allow get: if isUser(resource.data.reporterId);
         }
 
         match /payments/{paymentId} {

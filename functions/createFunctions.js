@@ -1,4 +1,8 @@
-const { onDocumentUpdated, onDocumentWritten } = require('firebase-functions/firestore');
+const {
+    onDocumentCreated,
+    onDocumentUpdated,
+    onDocumentWritten,
+} = require('firebase-functions/firestore');
 const { onCall, onRequest } = require('firebase-functions/https');
 const { onSchedule } = require('firebase-functions/scheduler');
 const { deletionActions } = require('./accounts/deleteAccount');
@@ -7,8 +11,9 @@ const { exportActions } = require('./accounts/exportData');
 const { inviteActions } = require('./accounts/inviteCodes');
 const { reportUnusualCodeVolume } = require('./accounts/oneTimeCodes');
 const { payoutActions } = require('./accounts/payoutDetails');
-const { handleProfileUpdated } = require('./accounts/profileTrigger');
 const { signInActions } = require('./accounts/signIn');
+const { handleAccountUpdated, handleProfileUpdated } = require('./accounts/triggers');
+const { handleMessageCreated, handleReadMarkerWritten } = require('./chat/threads');
 const { checkoutActions } = require('./checkout/actions');
 const { settleDueOrders } = require('./checkout/settleOrder');
 const { handlePaymentWebhook } = require('./checkout/webhook');
@@ -16,6 +21,7 @@ const { FUNCTIONS_REGION } = require('./domain/region');
 const { sendDueTransfers } = require('./ledger/sendTransfers');
 const { removeUnusedUploads } = require('./media/cleanup');
 const { uploadActions } = require('./media/uploads');
+const { handleNoticeWritten } = require('./notices/pushNotices');
 const { sendSupportMail } = require('./notices/supportMail');
 const { pagesApp } = require('./pages/pagesApp');
 const { createActionHandler } = require('./runtime/callable');
@@ -23,11 +29,14 @@ const { runJobs } = require('./runtime/jobs');
 const { provideServices } = require('./services');
 const { caseDecisionActions } = require('./support/decideCase');
 const { caseReadActions } = require('./support/readCases');
+const { reportActions } = require('./support/reports');
+const { appealActions } = require('./support/sanctions');
 const { handleOfferWritten } = require('./tasks/offers');
 const { reviewActions } = require('./tasks/reviews');
 const { runTaskTimers } = require('./tasks/runTimers');
 const { saveTaskActions } = require('./tasks/saveTask');
 const { eventActions } = require('./tasks/sendEvent');
+const { handleTaskCreated } = require('./tasks/taskAlerts');
 
 const CALLABLE_ACTIONS = {
     accounts: {
@@ -39,7 +48,7 @@ const CALLABLE_ACTIONS = {
     },
     tasks: { ...saveTaskActions, ...eventActions, ...reviewActions, ...uploadActions },
     checkout: checkoutActions,
-    support: { ...caseReadActions, ...caseDecisionActions },
+    support: { ...reportActions, ...appealActions, ...caseReadActions, ...caseDecisionActions },
 };
 
 // In this order, so that a transfer or mail that one job writes is sent in the same run.
@@ -53,7 +62,7 @@ const JOBS = {
     sendSupportMail,
 };
 
-/** `services` is { clock, settings, payments, sms, mail, media }; see functions/services. */
+/** `services` is { clock, settings, payments, sms, mail, push, media }; see functions/services. */
 function createFunctions(services) {
     provideServices(services);
     const options = { region: FUNCTIONS_REGION, secrets: services.settings.secrets };
@@ -69,6 +78,23 @@ function createFunctions(services) {
         profileUpdated: onDocumentUpdated(
             getTriggerOptions('users/{userId}'),
             handleProfileUpdated,
+        ),
+        accountUpdated: onDocumentUpdated(
+            getTriggerOptions('users/{userId}/private/account'),
+            handleAccountUpdated,
+        ),
+        taskCreated: onDocumentCreated(getTriggerOptions('tasks/{taskId}'), handleTaskCreated),
+        messageCreated: onDocumentCreated(
+            getTriggerOptions('threads/{threadId}/messages/{messageId}'),
+            handleMessageCreated,
+        ),
+        readMarkerWritten: onDocumentWritten(
+            getTriggerOptions('users/{userId}/readMarkers/{markerId}'),
+            handleReadMarkerWritten,
+        ),
+        noticeWritten: onDocumentWritten(
+            getTriggerOptions('users/{userId}/notices/{noticeId}'),
+            handleNoticeWritten,
         ),
         scheduledJobs: onSchedule(
             { ...options, schedule: 'every 1 minutes', timeoutSeconds: 540 },

@@ -3,6 +3,7 @@ const { createFunctions } = require('./createFunctions');
 const { unconnectedMail } = require('./services/mail');
 const { unconnectedMedia } = require('./services/media');
 const { unconnectedPayments } = require('./services/payments');
+const { unconnectedPush } = require('./services/push');
 const { createDeployedSettings } = require('./services/settings');
 const { unconnectedSms } = require('./services/sms');
 
@@ -14,5 +15,6 @@ module.exports = createFunctions({
     payments: unconnectedPayments,
     sms: unconnectedSms,
     mail: unconnectedMail,
+    push: unconnectedPush,
     media: unconnectedMedia,
 });

@@ -1,3 +1,4 @@
+const { DEFAULT_ALERT_SETTINGS } = require('../domain/alertSettings');
 const { createEarnings } = require('../ledger/earnings');
 const { getAccountRef, getRef } = require('../runtime/database');
 const { createRandomId } = require('../runtime/randomId');
@@ -13,6 +14,8 @@ const BLANK_ACCOUNT = {
     inviteCode: null,
     payoutAccountId: null,
     payoutLabel: null,
+    alerts: DEFAULT_ALERT_SETTINGS,
+    blockedIds: [],
 };
 
 /** The document outlives its account with `userId: null`, which marks the number as reused. */
@@ -33,6 +36,7 @@ function createAccount(transaction, { phone, language, referrerId }) {
         jobsDone: 0,
         tasksCompleted: 0,
         cancellationCount: 0,
+        lateCancellationCount: 0,
         deleted: false,
         suspended: false,
         createdAt,
@@ -42,6 +46,7 @@ function createAccount(transaction, { phone, language, referrerId }) {
         phone,
         language,
         credits: 0,
+        termsVersion: 0,
         referredBy: referrerId,
     });
     createEarnings(transaction, userId);

@@ -17,7 +17,7 @@ const { getNow } = require('../runtime/time');
 const { applyTaskEvent } = require('../tasks/applyTaskEvent');
 const { BLANK_ACCOUNT } = require('./createAccount');
 
-const ERASED_SUBCOLLECTIONS = ['notices', 'readMarkers'];
+const ERASED_SUBCOLLECTIONS = ['pushTokens', 'notices', 'readMarkers'];
 
 function erasePostedTask({ id: taskId }) {
     return runTransaction(async (transaction) => {
@@ -43,7 +43,12 @@ function erasePostedTask({ id: taskId }) {
 
 function eraseOffer(offer) {
     const statusChange = offer.status === 'pending' ? { status: 'withdrawn' } : {};
-    return getRef('offers', offer.id).update({ message: '', ...statusChange });
+    return getRef('offers', offer.id).update({
+        message: '',
+        voiceUrl: null,
+        voiceSecs: null,
+        ...statusChange,
+    });
 }
 
 function escalateUnpaidTransfers(userId, contactPhone) {

@@ -1,6 +1,7 @@
 const { z } = require('zod');
 const {
     getCollection,
+    getCollectionGroup,
     getContactRef,
     getRecord,
     getRef,
@@ -14,6 +15,10 @@ function getExportQueries(userId) {
         account: getCollection('users', userId, 'private'),
         notices: getCollection('users', userId, 'notices'),
         offers: getCollection('offers').where('helperId', '==', userId),
+        threads: getCollection('threads').where('members', 'array-contains', userId),
+        messagesSent: getCollectionGroup('messages').where('senderId', '==', userId),
+        reports: getCollection('reports').where('reporterId', '==', userId),
+        sanctions: getCollection('users', userId, 'sanctions'),
         reviewsWritten: getCollection('reviews').where('fromId', '==', userId),
         reviewsReceived: getCollection('reviews').where('toId', '==', userId),
         payments: getCollection('payments').where('posterId', '==', userId),

@@ -1,4 +1,4 @@
-const { createHmac, randomInt } = require('node:crypto');
+const { createHmac } = require('node:crypto');
 const logger = require('firebase-functions/logger');
 const { RequestError } = require('../domain/RequestError');
 const { DAY_MS, MINUTE_MS } = require('../domain/durations');
@@ -6,6 +6,7 @@ const { getDayKey } = require('../domain/indiaTime');
 const { CODE_LENGTH } = require('../domain/oneTimeCode');
 const { queueSupportMail } = require('../notices/supportMail');
 const { getCollection, getRef, runTransaction } = require('../runtime/database');
+const { createDigitCode } = require('../runtime/randomId');
 const { consumeRateLimit } = require('../runtime/rateLimits');
 const { addMs, getNow } = require('../runtime/time');
 const { getService } = require('../services');
@@ -24,7 +25,7 @@ function getCodeRef(purpose, phone) {
 }
 
 async function sendOneTimeCode({ purpose, phone, language, ipAddress }) {
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+    const code = createDigitCode(CODE_LENGTH);
     await runTransaction(async (transaction) => {
         await consumeRateLimit(transaction, 'codePerPhone', getKeyedHash(phone));
         if (ipAddress) {

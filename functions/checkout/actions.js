@@ -65,6 +65,7 @@ const checkoutActions = {
         schema: z.object({
             taskId: idSchema,
             helperId: idSchema,
+            extraId: idSchema.nullable().default(null),
             amountPaise: amountPaiseSchema,
             useCredit: z.boolean(),
         }),

@@ -1,4 +1,4 @@
-const { getEffectiveStatus } = require('../domain/taskStates');
+const { findTransition, getEffectiveStatus } = require('../domain/taskStates');
 const { getRef } = require('../runtime/database');
 const { getNow } = require('../runtime/time');
 
@@ -7,6 +7,15 @@ const { getNow } = require('../runtime/time');
  * when the order is made and again when the money arrives.
  */
 async function findTermsConflict(transaction, task, terms) {
+    if (terms.extraId) {
+        const isRequested =
+            task.extraId === terms.extraId &&
+            task.extraPaise === terms.amountPaise &&
+            task.helperId === terms.helperId;
+        return isRequested && findTransition(task, 'payExtra', 'system')
+            ? null
+            : 'extraUnavailable';
+    }
     if (getEffectiveStatus(task, getNow()) !== 'open') {
         return 'taskNotOpen';
     }

@@ -55,7 +55,11 @@ function createPayment(transaction, task, terms) {
  * match or an attempt is pending, and replaced otherwise. If the offer is already paid for,
  * `payment` is the held payment.
  */
-async function reserveOrder(transaction, posterId, { taskId, helperId, amountPaise, useCredit }) {
+async function reserveOrder(
+    transaction,
+    posterId,
+    { taskId, helperId, extraId, amountPaise, useCredit },
+) {
     const [task, account, liveOrders] = await Promise.all([
         transaction.get(getRef('tasks', taskId)),
         transaction.get(getAccountRef(posterId)),
@@ -65,13 +69,15 @@ async function reserveOrder(transaction, posterId, { taskId, helperId, amountPai
         throw new RequestError('notAllowed');
     }
     if (task.helperId === helperId) {
-        const [heldPayment] = await listHeldPayments(transaction, taskId);
+        const heldPayments = await listHeldPayments(transaction, taskId);
+        const heldPayment = heldPayments.find((payment) => payment.extraId === extraId);
         if (heldPayment) {
             return { payment: heldPayment, account };
         }
     }
     const terms = {
-        ...getCheckoutTotals(amountPaise, useCredit),
+        ...getCheckoutTotals(amountPaise, useCredit, task.agreedPaise),
+        extraId,
         creditsUsed: useCredit ? 1 : 0,
         helperId,
         offerId: getCompositeId(taskId, helperId),

@@ -49,7 +49,7 @@ async function applyCapture(transaction, { task, payment }, attempt) {
     }
     const heldPayment = { ...payment, status: 'paid', gatewayPaymentId: attempt.id };
     const updatedTask = await applyTaskEvent(transaction, task, {
-        event: 'assign',
+        event: payment.extraId ? 'payExtra' : 'assign',
         role: 'system',
         details: { amountPaise: payment.amountPaise },
         payment: heldPayment,

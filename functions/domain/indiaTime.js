@@ -24,4 +24,8 @@ function getMonthKey(timeMs) {
     return getDayKey(timeMs).slice(0, 7);
 }
 
-module.exports = { getDayKey, getMonthKey, getWeekKey };
+function getHourOfDay(timeMs) {
+    return toWallClock(timeMs).getUTCHours();
+}
+
+module.exports = { getDayKey, getHourOfDay, getMonthKey, getWeekKey };

@@ -2,11 +2,14 @@ const { z } = require('zod');
 
 const MEGABYTE = 1024 * 1024;
 const MAX_IMAGE_COUNT = 5;
+const MAX_FILE_COUNT = 5;
 const MAX_VOICE_SECS = 120;
-// Keyed by file extension. Phones record m4a; browsers record webm.
+// Keyed by file extension. Phones record m4a; browsers record webm. A delivered file is
+// stored as `bin`, so that a browser downloads it and never renders it.
 const MEDIA_FORMATS = {
     jpg: { contentType: 'image/jpeg', maxBytes: 10 * MEGABYTE },
     m4a: { contentType: 'audio/mp4', maxBytes: 4 * MEGABYTE },
+    bin: { contentType: 'application/octet-stream', maxBytes: 25 * MEGABYTE },
     webm: { contentType: 'audio/webm', maxBytes: 4 * MEGABYTE },
 };
 const MEDIA_PATH = /\/([A-Za-z0-9]+)\/([A-Za-z0-9]+)\.([a-z0-9]+)$/;
@@ -44,10 +47,23 @@ const voiceNoteSchema = z.object({
     secs: z.int().min(1).max(MAX_VOICE_SECS),
 });
 
+const filesSchema = z
+    .array(
+        z.object({
+            url: createMediaUrlSchema(['bin']),
+            name: z.string().min(1).max(255),
+            byteCount: z.int().min(0).max(MEDIA_FORMATS.bin.maxBytes),
+        }),
+    )
+    .max(MAX_FILE_COUNT)
+    .default([]);
+
 module.exports = {
+    MAX_FILE_COUNT,
     MAX_IMAGE_COUNT,
     MAX_VOICE_SECS,
     MEDIA_FORMATS,
+    filesSchema,
     getThumbnailUrl,
     imageUrlsSchema,
     listUploadUrls,

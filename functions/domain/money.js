@@ -6,6 +6,9 @@ const MIN_AMOUNT_PAISE = 50 * PAISE_PER_RUPEE;
 const MAX_AMOUNT_PAISE = 100000 * PAISE_PER_RUPEE;
 const MIN_FEE_PAISE = 10 * PAISE_PER_RUPEE;
 const FEE_PERCENT = 5;
+const AMOUNT_STEPS_PAISE = [10, 20, 50, 100, 200, 500, 1000, 5000].map(
+    (rupees) => rupees * PAISE_PER_RUPEE,
+);
 
 const CURRENCY_WORD = '(?:₹|inr|rupees?|rs\\.?|रुपये|रुपए|रु\\.?|రూపాయలు|రూ\\.?)';
 const CURRENCY_PREFIX = new RegExp(`^${CURRENCY_WORD}\\s*`, 'i');
@@ -27,12 +30,25 @@ function feeFor(paise) {
     return Math.max(MIN_FEE_PAISE, Math.floor((paise * FEE_PERCENT + 50) / 100));
 }
 
-/** Returns the sums of a checkout. `feePaise` is the fee charged after any waiver. */
-function getCheckoutTotals(amountPaise, useCredit) {
-    const fullFeePaise = feeFor(amountPaise);
+/**
+ * Returns the sums of a checkout. `feePaise` is the fee charged after any waiver. For an extra on
+ * top of `earlierPaise`, the fee is that on the new total less that on the old.
+ */
+function getCheckoutTotals(amountPaise, useCredit, earlierPaise = 0) {
+    const earlierFeePaise = earlierPaise > 0 ? feeFor(earlierPaise) : 0;
+    const fullFeePaise = feeFor(earlierPaise + amountPaise) - earlierFeePaise;
     const waivedPaise = useCredit ? fullFeePaise : 0;
     const feePaise = fullFeePaise - waivedPaise;
     return { amountPaise, feePaise, waivedPaise, totalPaise: amountPaise + feePaise };
+}
+
+/** Returns `basePaise` and a few round amounts around it, within the budget limits. */
+function listNearbyAmounts(basePaise) {
+    const stepPaise =
+        AMOUNT_STEPS_PAISE.findLast((step) => step <= basePaise / 8) ?? AMOUNT_STEPS_PAISE[0];
+    return [-1, 0, 1, 2]
+        .map((stepCount) => basePaise + stepCount * stepPaise)
+        .filter((paise) => paise >= MIN_AMOUNT_PAISE && paise <= MAX_AMOUNT_PAISE);
 }
 
 function stripCurrency(text) {
@@ -91,6 +107,7 @@ module.exports = {
     feeFor,
     formatRupees,
     getCheckoutTotals,
+    listNearbyAmounts,
     parseRupees,
     toAmountText,
 };

@@ -1,13 +1,17 @@
 const { z } = require('zod');
+const { createFutureTimeSchema } = require('./eventSchemas');
 const { amountTextSchema } = require('./money');
 
 const MAX_OFFER_MESSAGE_LENGTH = 300;
 const MAX_PENDING_OFFERS = 100;
 
 // firestore.rules repeats these limits, because a helper writes the offer document directly.
-const offerFormSchema = z.object({
-    amountPaise: amountTextSchema,
-    message: z.string().trim().max(MAX_OFFER_MESSAGE_LENGTH, 'offerMessageTooLong'),
-});
+function createOfferFormSchema(getNow) {
+    return z.object({
+        amountPaise: amountTextSchema,
+        message: z.string().trim().max(MAX_OFFER_MESSAGE_LENGTH, 'offerMessageTooLong'),
+        availableAt: createFutureTimeSchema(getNow).nullable(),
+    });
+}
 
-module.exports = { MAX_OFFER_MESSAGE_LENGTH, MAX_PENDING_OFFERS, offerFormSchema };
+module.exports = { MAX_OFFER_MESSAGE_LENGTH, MAX_PENDING_OFFERS, createOfferFormSchema };

@@ -1,9 +1,17 @@
-const QUEUE_BY_CASE_KIND = { dispute: 'disputes', transfer: 'money', chargeback: 'money' };
+const QUEUE_BY_CASE_KIND = {
+    dispute: 'disputes',
+    transfer: 'money',
+    chargeback: 'money',
+    report: 'reports',
+    appeal: 'reports',
+};
 const SUPPORT_QUEUES = [...new Set(Object.values(QUEUE_BY_CASE_KIND))];
 const DECISIONS_BY_CASE_KIND = {
     dispute: ['release', 'refund'],
     transfer: ['retry', 'settleManually'],
     chargeback: ['dismiss'],
+    report: ['hide', 'warn', 'suspend', 'dismiss'],
+    appeal: ['restore', 'uphold'],
 };
 
 module.exports = { DECISIONS_BY_CASE_KIND, QUEUE_BY_CASE_KIND, SUPPORT_QUEUES };

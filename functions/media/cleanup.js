@@ -13,6 +13,9 @@ function listReferenceQueries(url) {
         getCollection('tasks').where('imageUrls', 'array-contains', url),
         getCollection('tasks').where('voiceUrl', '==', url),
         getCollection('users').where('photoUrl', '==', url),
+        getCollection('offers').where('voiceUrl', '==', url),
+        getCollectionGroup('messages').where('imageUrl', '==', url),
+        getCollectionGroup('messages').where('voiceUrl', '==', url),
         getCollectionGroup('events').where('mediaUrls', 'array-contains', url),
     ];
 }

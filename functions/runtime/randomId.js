@@ -1,8 +1,12 @@
-const { randomBytes } = require('node:crypto');
+const { randomBytes, randomInt } = require('node:crypto');
 
 /** Returns 24 hexadecimal characters (96 bits). */
 function createRandomId() {
     return randomBytes(12).toString('hex');
 }
 
-module.exports = { createRandomId };
+function createDigitCode(digitCount) {
+    return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
+}
+
+module.exports = { createDigitCode, createRandomId };

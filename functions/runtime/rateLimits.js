@@ -15,6 +15,11 @@ const RATE_LIMITS = {
     codeGuess: [{ maxCount: 20, windowMs: DAY_MS }],
     taskSave: [{ maxCount: 60, windowMs: DAY_MS }],
     taskEvent: [{ maxCount: 120, windowMs: HOUR_MS }],
+    startCodeGuess: [
+        { maxCount: 5, windowMs: HOUR_MS },
+        { maxCount: 10, windowMs: DAY_MS },
+    ],
+    report: [{ maxCount: 20, windowMs: DAY_MS }],
     review: [{ maxCount: 60, windowMs: HOUR_MS }],
     order: [{ maxCount: 30, windowMs: HOUR_MS }],
     upload: [{ maxCount: 200, windowMs: DAY_MS }],

@@ -12,6 +12,7 @@ const { closeCase } = require('../notices/supportCases');
 const { getRef, runTransaction } = require('../runtime/database');
 const { applyTaskEvent } = require('../tasks/applyTaskEvent');
 const { addAuditEntry, caseIdSchema, getOpenCase } = require('./caseAccess');
+const { hideContent, liftSanction, suspendUser, upholdSanction, warnUser } = require('./sanctions');
 
 function createDisputeHandler(event) {
     return async (transaction, { taskId }, text) => {
@@ -41,6 +42,11 @@ const DECISION_HANDLERS = {
     refund: createDisputeHandler('resolveRefund'),
     retry: retryTransfer,
     settleManually: settleTransferManually,
+    hide: hideContent,
+    warn: warnUser,
+    suspend: suspendUser,
+    restore: liftSanction,
+    uphold: upholdSanction,
 };
 
 function decideCase({ caseId, decision, text }, { userId }) {

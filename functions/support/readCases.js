@@ -11,7 +11,7 @@ const {
 const { addAuditEntry, caseIdSchema, getOpenCase } = require('./caseAccess');
 
 const PAGE_SIZE = 20;
-const MAX_TIMELINE_ENTRIES = 50;
+const MAX_HISTORY_LENGTH = 100;
 
 // The callable protocol encodes a Date as {}.
 function toResponse(record) {
@@ -50,28 +50,40 @@ async function getParty(userId) {
     return { ...toResponse(user), phone };
 }
 
+async function fetchOptionalRecord(collectionId, id) {
+    return id ? toResponse(await getRecord(getRef(collectionId, id))) : null;
+}
+
+async function fetchNewestRecords(collection) {
+    const records = await listRecords(
+        collection.orderBy('createdAt', 'desc').limit(MAX_HISTORY_LENGTH),
+    );
+    return records.map(toResponse);
+}
+
+/** Returns an open case with its evidence. This is support's only way to read a chat. */
 async function getCase({ caseId }, { userId }) {
     const supportCase = await runTransaction((transaction) => {
         addAuditEntry(transaction, userId, { action: 'read', caseId });
         return getOpenCase(transaction, caseId, userId);
     });
-    const { kind, subjectId, taskId, partyIds } = supportCase;
-    const [task, events, parties, transfer] = await Promise.all([
-        getRecord(getRef('tasks', taskId)),
-        listRecords(
-            getCollection('tasks', taskId, 'events')
-                .orderBy('createdAt', 'desc')
-                .limit(MAX_TIMELINE_ENTRIES),
-        ),
+    const { kind, subjectId, taskId, threadId, reviewId, partyIds } = supportCase;
+    const [task, transfer, review, events, messages, parties] = await Promise.all([
+        fetchOptionalRecord('tasks', taskId),
+        fetchOptionalRecord('transfers', kind === 'transfer' && subjectId),
+        fetchOptionalRecord('reviews', reviewId),
+        taskId ? fetchNewestRecords(getCollection('tasks', taskId, 'events')) : [],
+        threadId ? fetchNewestRecords(getCollection('threads', threadId, 'messages')) : [],
         Promise.all(partyIds.map(getParty)),
-        kind === 'transfer' ? getRecord(getRef('transfers', subjectId)) : null,
     ]);
     return {
         ...toResponse(supportCase),
-        task: toResponse(task),
-        events: events.map(toResponse),
+        task,
+        transfer,
+        review,
+        events,
+        messages: messages.reverse(),
         parties,
-        transfer: transfer && toResponse(transfer),
     };
 }
 

@@ -1,5 +1,6 @@
 const { FieldValue } = require('firebase-admin/firestore');
 const { RequestError } = require('../domain/RequestError');
+const { getCompositeId } = require('../domain/ids');
 const { PARTIES, findTransition, getEffectiveStatus } = require('../domain/taskStates');
 const { holdPayment, refundPayments, releasePayments } = require('../ledger/escrow');
 const { rewardReferrals } = require('../ledger/referrals');
@@ -11,6 +12,9 @@ const { EVENT_EFFECTS } = require('./eventEffects');
 const { closePendingOffers } = require('./offers');
 const { addTimelineEntry } = require('./timeline');
 const { getStatusFields } = require('./timers');
+
+// These count on the record of the user who sends them.
+const CANCELLATION_EVENTS = ['cancel', 'withdraw'];
 
 // The scheduled job runs once a minute, so a user's event checks the elapsed timers itself.
 function assertNotTimedOut(task, event) {
@@ -26,7 +30,7 @@ function incrementUserCounter(transaction, userId, field) {
     transaction.update(getRef('users', userId), { [field]: FieldValue.increment(1) });
 }
 
-async function moveMoney(transaction, task, money, { role, actorId, payment }) {
+async function moveMoney(transaction, task, money, { event, actorId, payment }) {
     if (money === 'hold') {
         holdPayment(transaction, payment);
     } else if (money === 'release') {
@@ -37,7 +41,7 @@ async function moveMoney(transaction, task, money, { role, actorId, payment }) {
             rewardReferrals(transaction, [task.posterId, task.helperId]),
         ]);
     } else if (money === 'refund') {
-        if (PARTIES.includes(role)) {
+        if (CANCELLATION_EVENTS.includes(event)) {
             incrementUserCounter(transaction, actorId, 'cancellationCount');
         }
         await refundPayments(transaction, task.id);
@@ -86,6 +90,7 @@ async function applyTaskEvent(transaction, task, request) {
     if (transition.to === 'disputed') {
         await openCase(transaction, 'dispute', task.id, {
             taskId: task.id,
+            threadId: getCompositeId(task.id, task.helperId),
             title: task.title,
             amountPaise: task.agreedPaise,
             partyIds: [task.posterId, task.helperId],

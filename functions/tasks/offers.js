@@ -1,5 +1,6 @@
-const { addNotice } = require('../notices/notices');
+const { addNotice, getNoticeRef } = require('../notices/notices');
 const { getCollection, getRef, runTransaction } = require('../runtime/database');
+const { countDirectWrite } = require('../runtime/mutes');
 const { getNow } = require('../runtime/time');
 
 const DECLINE_NOTICE_TYPES = { assign: 'offerDeclined', edit: 'offerTaskEdited' };
@@ -29,7 +30,7 @@ async function closePendingOffers(transaction, task, event) {
 async function notifyPosterOfOffer(transaction, task, offer) {
     const noticeId = `offer_${offer.id}`;
     const values = { title: task.title, amount: offer.amountPaise, revision: offer.taskRevision };
-    const notice = await transaction.get(getRef('users', task.posterId, 'notices', noticeId));
+    const notice = await transaction.get(getNoticeRef(task.posterId, noticeId));
     if (notice?.values.amount !== values.amount || notice?.values.revision !== values.revision) {
         addNotice(transaction, task.posterId, {
             id: noticeId,
@@ -40,20 +41,32 @@ async function notifyPosterOfOffer(transaction, task, offer) {
     }
 }
 
-/** Handles a write to an offer. It uses the current state, so repeats and reordering are safe. */
-function handleOfferWritten({ params }) {
-    return runTransaction(async (transaction) => {
-        const offer = await transaction.get(getRef('offers', params.offerId));
-        const task = offer && (await transaction.get(getRef('tasks', offer.taskId)));
-        if (task?.status !== 'open') {
-            return;
-        }
-        const offerCount = await transaction.count(getPendingOffersQuery(task.id));
+/** Updates the task's offer count and notifies its poster. Returns the offer if it is pending. */
+async function refreshOffer(transaction, offerId) {
+    const offer = await transaction.get(getRef('offers', offerId));
+    const task = offer && (await transaction.get(getRef('tasks', offer.taskId)));
+    if (task?.status !== 'open') {
+        return null;
+    }
+    const offerCount = await transaction.count(getPendingOffersQuery(task.id));
+    if (offerCount !== task.offerCount) {
         transaction.update(getRef('tasks', task.id), { offerCount });
-        if (offer.status === 'pending') {
-            await notifyPosterOfOffer(transaction, task, offer);
-        }
-    });
+    }
+    if (offer.status !== 'pending') {
+        return null;
+    }
+    await notifyPosterOfOffer(transaction, task, offer);
+    return offer;
+}
+
+/** Handles a write to an offer. It uses the current state, so repeats and reordering are safe. */
+async function handleOfferWritten({ params }) {
+    const pendingOffer = await runTransaction((transaction) =>
+        refreshOffer(transaction, params.offerId),
+    );
+    if (pendingOffer) {
+        await countDirectWrite('offer', pendingOffer.helperId, pendingOffer.updatedAt);
+    }
 }
 
 module.exports = { closePendingOffers, handleOfferWritten };

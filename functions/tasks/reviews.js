@@ -15,6 +15,16 @@ async function adjustRating(transaction, userId, starsDelta, countDelta) {
     transaction.update(getRef('users', userId), { ratingSum, ratingCount, ratingAvg });
 }
 
+/** Hides or restores a review. A hidden review does not count in the rating. */
+async function setReviewHidden(transaction, reviewId, isHidden) {
+    const review = await transaction.get(getRef('reviews', reviewId));
+    if (review.isHidden !== isHidden) {
+        const sign = isHidden ? -1 : 1;
+        transaction.update(getRef('reviews', reviewId), { isHidden });
+        await adjustRating(transaction, review.toId, sign * review.stars, sign);
+    }
+}
+
 function saveReview({ taskId, stars, comment }, { userId }) {
     const reviewRef = getRef('reviews', getCompositeId(taskId, userId));
     return runTransaction(async (transaction) => {
@@ -29,6 +39,9 @@ function saveReview({ taskId, stars, comment }, { userId }) {
         }
         const toId = fromRole === 'poster' ? task.helperId : task.posterId;
 
+        if (review?.isHidden) {
+            throw new RequestError('reviewHidden');
+        }
         if (review) {
             if (!isReviewEditable(review.createdAt.getTime(), getNow().getTime())) {
                 throw new RequestError('reviewLocked');
@@ -45,6 +58,7 @@ function saveReview({ taskId, stars, comment }, { userId }) {
             toId,
             stars,
             comment,
+            isHidden: false,
             createdAt: getNow(),
         });
         await adjustRating(transaction, toId, stars, 1);
@@ -64,4 +78,4 @@ const reviewActions = {
     },
 };
 
-module.exports = { reviewActions };
+module.exports = { reviewActions, setReviewHidden };

@@ -9,8 +9,7 @@ const { getContactRef, getRef, runTransaction } = require('../runtime/database')
 const { consumeRateLimit } = require('../runtime/rateLimits');
 const { getNow } = require('../runtime/time');
 const { applyTaskEvent } = require('./applyTaskEvent');
-const { addTimelineEntry } = require('./timeline');
-const { getStatusFields } = require('./timers');
+const { createTask } = require('./createTask');
 
 function getPublicLocation(location) {
     if (!location) {
@@ -44,21 +43,13 @@ function hasSameFields(record, fields) {
     return Object.entries(fields).every(([name, value]) => isDeepStrictEqual(record[name], value));
 }
 
-function createTask(transaction, taskId, posterId, { content, address }) {
-    transaction.set(getRef('tasks', taskId), {
-        ...content,
-        ...getStatusFields({ ...content, status: 'open' }),
-        posterId,
-        helperId: null,
-        assignedOfferId: null,
-        agreedPaise: 0,
-        revision: 1,
-        offerCount: 0,
-        statementRoles: [],
-        createdAt: getNow(),
-    });
-    transaction.set(getContactRef(taskId), { ...address, posterPhone: null, helperPhone: null });
-    addTimelineEntry(transaction, taskId, { event: 'post', role: 'poster' });
+async function assertOwnSourceTask(transaction, sourceTaskId, userId) {
+    if (
+        sourceTaskId &&
+        (await transaction.get(getRef('tasks', sourceTaskId)))?.posterId !== userId
+    ) {
+        throw new RequestError('notAllowed');
+    }
 }
 
 async function editTask(transaction, task, { content, address }) {
@@ -77,16 +68,17 @@ async function editTask(transaction, task, { content, address }) {
 }
 
 /** Posts or edits a task. The app chooses `taskId`, so a retry cannot post twice. */
-function saveTask({ taskId, task: input }, { userId }) {
+function saveTask({ taskId, sourceTaskId, task: input }, { userId }) {
     const fields = splitTaskInput(input);
     return runTransaction(async (transaction) => {
         const [task] = await Promise.all([
             transaction.get(getRef('tasks', taskId)),
             consumeRateLimit(transaction, 'taskSave', userId),
+            assertOwnSourceTask(transaction, sourceTaskId, userId),
             assertOwnUploads(transaction, userId, listTaskMedia(fields.content)),
         ]);
         if (!task) {
-            createTask(transaction, taskId, userId, fields);
+            createTask(transaction, { taskId, posterId: userId, sourceTaskId, ...fields });
         } else if (task.posterId === userId) {
             await editTask(transaction, task, fields);
         } else {
@@ -98,7 +90,11 @@ function saveTask({ taskId, task: input }, { userId }) {
 const saveTaskActions = {
     saveTask: {
         access: 'active',
-        schema: z.object({ taskId: idSchema, task: createTaskSchema(() => getNow().getTime()) }),
+        schema: z.object({
+            taskId: idSchema,
+            sourceTaskId: idSchema.nullish(),
+            task: createTaskSchema(() => getNow().getTime()),
+        }),
         run: saveTask,
     },
 };

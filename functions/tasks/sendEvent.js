@@ -1,17 +1,24 @@
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
-const { EVENT_SCHEMAS } = require('../domain/eventSchemas');
+const { createEventSchemas } = require('../domain/eventSchemas');
 const { idSchema } = require('../domain/ids');
 const { getTaskRole } = require('../domain/taskStates');
 const { assertOwnUploads } = require('../media/uploads');
 const { getRef, runTransaction } = require('../runtime/database');
 const { consumeRateLimit } = require('../runtime/rateLimits');
+const { getNow } = require('../runtime/time');
 const { applyTaskEvent } = require('./applyTaskEvent');
+const { countStartCodeGuess } = require('./startCode');
 const { getTimelineEntryRef, listMediaUrls } = require('./timeline');
 
+const EVENT_SCHEMAS = createEventSchemas(() => getNow().getTime());
+
 /** Applies a poster's or helper's event. A repeat of `requestId` succeeds and changes nothing. */
-function sendEvent({ taskId, requestId, event, details }, { userId }) {
-    return runTransaction(async (transaction) => {
+async function sendEvent({ taskId, requestId, event, details }, { userId }) {
+    if (event === 'start') {
+        await countStartCodeGuess(taskId, userId);
+    }
+    await runTransaction(async (transaction) => {
         const [task, earlierEntry] = await Promise.all([
             transaction.get(getRef('tasks', taskId)),
             transaction.get(getTimelineEntryRef(taskId, requestId)),

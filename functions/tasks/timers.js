@@ -1,4 +1,4 @@
-const { DAY_MS } = require('../domain/durations');
+const { DAY_MS, HOUR_MS } = require('../domain/durations');
 const { TASK_STATUSES } = require('../domain/taskStates');
 const { addMs, getNow } = require('../runtime/time');
 
@@ -9,9 +9,12 @@ function listTimers(task) {
             return [{ event: 'expire', at: task.deadline }];
         case 'assigned':
             return [
-                { event: 'remindOverdue', at: addMs(task.deadline, DAY_MS) },
-                { event: 'remindOverdue', at: addMs(task.deadline, 4 * DAY_MS) },
-                { event: 'escalate', at: addMs(task.deadline, 7 * DAY_MS) },
+                ...(task.isTimeAgreed
+                    ? [{ event: 'remindUpcoming', at: addMs(task.dueAt, -2 * HOUR_MS) }]
+                    : []),
+                { event: 'remindOverdue', at: addMs(task.dueAt, DAY_MS) },
+                { event: 'remindOverdue', at: addMs(task.dueAt, 4 * DAY_MS) },
+                { event: 'escalate', at: addMs(task.dueAt, 7 * DAY_MS) },
             ];
         case 'done_pending':
             return [

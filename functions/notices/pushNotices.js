@@ -1,0 +1,61 @@
+const logger = require('firebase-functions/logger');
+const {
+    getAccountRef,
+    getCollection,
+    getRecord,
+    getRef,
+    listRecords,
+    runTransaction,
+} = require('../runtime/database');
+const { translate } = require('../runtime/translate');
+const { getService } = require('../services');
+const { getNoticeRef } = require('./notices');
+
+const MAX_DEVICES_PER_USER = 5;
+
+/** Marks the notice as pushed and returns it, or returns null if it needs no push. */
+function claimNotice(userId, noticeId) {
+    return runTransaction(async (transaction) => {
+        const notice = await transaction.get(getNoticeRef(userId, noticeId));
+        if (!notice || notice.isPushed) {
+            return null;
+        }
+        transaction.update(getNoticeRef(userId, noticeId), { isPushed: true });
+        return notice;
+    });
+}
+
+async function sendPush(userId, notice, devices) {
+    const { language } = await getRecord(getAccountRef(userId));
+    const { deadTokens } = await getService('push').send({
+        tokens: devices.map(({ token }) => token),
+        title: translate(language, 'pages:appName'),
+        body: translate(language, `notices:${notice.type}`, notice.values),
+        collapseKey: notice.id,
+        data: { userId, link: notice.link },
+    });
+    const deadDevices = devices.filter(({ token }) => deadTokens.includes(token));
+    await Promise.all(
+        deadDevices.map(({ id }) => getRef('users', userId, 'pushTokens', id).delete()),
+    );
+}
+
+/** Pushes each written notice at most once. The inbox has it whether or not the push arrives. */
+async function handleNoticeWritten({ params: { userId, noticeId } }) {
+    const devices = await listRecords(
+        getCollection('users', userId, 'pushTokens')
+            .orderBy('updatedAt', 'desc')
+            .limit(MAX_DEVICES_PER_USER),
+    );
+    const notice = devices.length > 0 && (await claimNotice(userId, noticeId));
+    if (!notice) {
+        return;
+    }
+    try {
+        await sendPush(userId, notice, devices);
+    } catch (error) {
+        logger.warn('Push send failed', { userId, noticeId, errorName: error.name });
+    }
+}
+
+module.exports = { handleNoticeWritten };

@@ -1,0 +1,119 @@
+const { isQuietTime } = require('../domain/alertSettings');
+const { shownKm } = require('../domain/geo');
+const { addNotice } = require('../notices/notices');
+const {
+    getAccountRef,
+    getCollection,
+    getRecord,
+    getRef,
+    listRecords,
+    runTransaction,
+} = require('../runtime/database');
+const { getNow } = require('../runtime/time');
+const { listTaskAlertKeys } = require('./alertSubscriptions');
+
+const MAX_ALERTS_PER_TASK = 50;
+// Cells overshoot a radius and some helpers are in quiet hours, so more are read than are told.
+const MAX_CANDIDATES_PER_TASK = 150;
+const MAX_INVITATIONS_PER_TASK = 20;
+
+function wantsAlert({ id, home, alerts, blockedIds }, task, excludedIds) {
+    return (
+        !excludedIds.includes(id) &&
+        !blockedIds.includes(task.posterId) &&
+        !isQuietTime(alerts, getNow().getTime()) &&
+        (task.mode === 'online' || shownKm(home, task) <= alerts.radiusKm)
+    );
+}
+
+/** Takes subscribers in queue order up to the cap. `examinedIds` also holds those passed over. */
+async function selectSubscribers(task, excludedIds) {
+    const candidates = await listRecords(
+        getCollection('alertSubscriptions')
+            .where('keys', 'array-contains-any', listTaskAlertKeys(task))
+            .orderBy('queuedAt')
+            .select('home', 'alerts', 'blockedIds')
+            .limit(MAX_CANDIDATES_PER_TASK),
+    );
+    const selected = candidates
+        .filter((candidate) => wantsAlert(candidate, task, excludedIds))
+        .slice(0, MAX_ALERTS_PER_TASK);
+    const examinedCount =
+        selected.length < MAX_ALERTS_PER_TASK
+            ? candidates.length
+            : candidates.indexOf(selected.at(-1)) + 1;
+    return {
+        selectedIds: selected.map(({ id }) => id),
+        examinedIds: candidates.slice(0, examinedCount).map(({ id }) => id),
+    };
+}
+
+/** Returns the helper of a completed source task, and otherwise its bidders who were not hired. */
+async function listEarlierHelperIds(sourceTaskId) {
+    const sourceTask = await getRecord(getRef('tasks', sourceTaskId));
+    if (sourceTask.status === 'completed') {
+        return [sourceTask.helperId];
+    }
+    const offers = await listRecords(
+        getCollection('offers')
+            .where('taskId', '==', sourceTaskId)
+            .where('status', '==', 'declined')
+            .limit(MAX_INVITATIONS_PER_TASK),
+    );
+    return offers.map((offer) => offer.helperId);
+}
+
+async function selectInvitees(task, excludedIds) {
+    const helperIds = task.sourceTaskId ? await listEarlierHelperIds(task.sourceTaskId) : [];
+    const accounts = await Promise.all(
+        helperIds.map((helperId) => getRecord(getAccountRef(helperId))),
+    );
+    // A deleted account has no phone number.
+    return helperIds.filter(
+        (helperId, index) =>
+            accounts[index].phone &&
+            !accounts[index].blockedIds.includes(task.posterId) &&
+            !excludedIds.includes(helperId),
+    );
+}
+
+/** Alerts the matching helpers of a new task, once, and records how many were told. */
+async function handleTaskCreated({ params: { taskId } }) {
+    const taskRef = getRef('tasks', taskId);
+    const task = await getRecord(taskRef);
+    if (task.status !== 'open' || task.alertedCount !== null) {
+        return;
+    }
+    const { blockedIds } = await getRecord(getAccountRef(task.posterId));
+    const inviteeIds = await selectInvitees(task, blockedIds);
+    const { selectedIds, examinedIds } = await selectSubscribers(task, [
+        task.posterId,
+        ...blockedIds,
+        ...inviteeIds,
+    ]);
+
+    await runTransaction(async (transaction) => {
+        if ((await transaction.get(taskRef)).alertedCount !== null) {
+            return;
+        }
+        const notice = {
+            values: { title: task.title, amount: task.budgetPaise },
+            link: `task/${taskId}`,
+        };
+        inviteeIds.forEach((userId) =>
+            addNotice(transaction, userId, { ...notice, type: 'taskInvitation' }),
+        );
+        selectedIds.forEach((userId) =>
+            addNotice(transaction, userId, { ...notice, type: 'taskAlert' }),
+        );
+        transaction.update(taskRef, { alertedCount: inviteeIds.length + selectedIds.length });
+    });
+    // Moves them to the back of the queue. An update fails if the user has just unsubscribed.
+    await Promise.allSettled(
+        examinedIds.map((userId) =>
+            getRef('alertSubscriptions', userId).update({ queuedAt: getNow() }),
+        ),
+    );
+}
+
+module.exports = { MAX_ALERTS_PER_TASK, handleTaskCreated };
