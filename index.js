@@ -6,6 +6,7 @@ import { createFirebaseClient } from './services/firebase';
 import { unconnectedMediaStore } from './services/mediaStore';
 import { unconnectedPaymentSheet } from './services/paymentSheet';
 import { bundledPlaceSearch } from './services/placeSearch';
+import { unconnectedPushService } from './services/pushService';
 
 const { firebase: firebaseOptions, ...config } = Constants.expoConfig.extra;
 
@@ -16,6 +17,7 @@ provideServices({
     mediaStore: unconnectedMediaStore,
     paymentSheet: unconnectedPaymentSheet,
     placeSearch: bundledPlaceSearch,
+    pushService: unconnectedPushService,
 });
 
 registerRootComponent(App);

@@ -6,6 +6,7 @@ import { devClock } from './app/devState';
 import { EMULATOR_HOST, createEmulatorClient } from './app/emulatorClient';
 import { fakeMediaStore } from './app/fakeMediaStore';
 import { fakePaymentSheet } from './app/fakePaymentSheet';
+import { fakePushService } from './app/fakePushService';
 import { getFunctionUrl } from './endpoints';
 
 provideServices({
@@ -15,6 +16,7 @@ provideServices({
     mediaStore: fakeMediaStore,
     paymentSheet: fakePaymentSheet,
     placeSearch: bundledPlaceSearch,
+    pushService: fakePushService,
 });
 
 registerRootComponent(DevApp);

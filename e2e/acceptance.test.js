@@ -17,6 +17,7 @@ const {
     getButton,
     getText,
     payWithCard,
+    sendText,
     setUpProfile,
     signIn,
     signUp,
@@ -169,6 +170,25 @@ test('check 8: a referral earns 2 credits, once', async ({ openApp, driver }) =>
 
     await expect(getText(referrerPage, 'You have 2 credits')).toBeVisible();
     expect(await readRecord('users', referrer.id, 'private/account')).toMatchObject({ credits: 2 });
+});
+
+test('check 9: a message sent offline is pending, then sent, and arrives once', async ({
+    openApp,
+    driver,
+}) => {
+    const { poster, helper, chatPath } = await createOfferedTask(driver);
+    const page = await openApp({ user: helper, path: chatPath });
+    await expect(getText(page, 'No shared language needed')).toBeVisible();
+
+    await page.context().setOffline(true);
+    await sendText(page, 'I can come today');
+    await expect(getText(page, 'Pending')).toBeVisible();
+    await page.context().setOffline(false);
+
+    await expect(getText(page, 'Sent')).toBeVisible();
+    const posterPage = await openApp({ user: poster, path: chatPath });
+    await expect(posterPage.getByText('I can come today')).toHaveCount(1);
+    await expect(getText(page, 'Seen')).toBeVisible();
 });
 
 test('check 10: switching to Telugu changes the labels at once', async ({ openApp, driver }) => {

@@ -5,7 +5,7 @@ const { createRemoteLocation, moveLocation, readRecord } = require('./support/sc
 const {
     fillOnlineTask,
     getButton,
-    getText,
+
     submitTask,
     tapButton,
     tapTab,

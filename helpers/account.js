@@ -1,5 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
+import { serverTimestamp } from 'firebase/firestore';
 import { INVITE_CODE_LENGTH, createInviteCode } from '../functions/domain/inviteCode';
+import { TERMS_VERSION } from '../functions/domain/legal';
 import { callAction } from './callable';
 import { commitWrites, getDocumentRef } from './database';
 import { shareTextFile } from './sharing';
@@ -37,6 +39,13 @@ export function updateAccount(userId, fields) {
     return commitWrites((transaction) =>
         transaction.update(getDocumentRef(getAccountPath(userId)), fields),
     );
+}
+
+export function acceptTerms(userId) {
+    return updateAccount(userId, {
+        termsVersion: TERMS_VERSION,
+        termsAcceptedAt: serverTimestamp(),
+    });
 }
 
 export function reserveInviteCode() {

@@ -21,6 +21,22 @@ export function getUploadedVoiceNote([attachment]) {
     return attachment?.url ? { url: attachment.url, secs: attachment.secs } : null;
 }
 
+/** Returns the voice fields of an offer or message. */
+export function toVoiceFields(attachments) {
+    const note = getUploadedVoiceNote(attachments);
+    return { voiceUrl: note?.url ?? null, voiceSecs: note?.secs ?? null };
+}
+
+/** Returns the media details of a task event. */
+export function toEventMedia({ photos, documents }) {
+    return {
+        imageUrls: getUploadedUrls(photos),
+        files: documents
+            .filter(({ url }) => url)
+            .map(({ url, name, byteCount }) => ({ url, name, byteCount })),
+    };
+}
+
 /** Returns the URI to load for a stored `url`, or null if it is outside the media store. */
 export function resolveMediaUrl(url) {
     return getService('mediaStore').resolveUrl(url);

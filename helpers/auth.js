@@ -2,6 +2,7 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 import { getService } from '../services';
 import { callAction } from './callable';
 import { i18n } from './i18n';
+import { unregisterFromPush } from './push';
 
 export function sendSignInCode({ phone, inviteCode }) {
     return callAction('accounts', 'sendSignInCode', { phone, inviteCode, language: i18n.language });
@@ -15,8 +16,12 @@ export async function signInWithCode({ phone, inviteCode, code }) {
     return referral;
 }
 
-export function signOutUser() {
-    return signOut(getService('firebase').auth);
+export async function signOutUser() {
+    const { auth } = getService('firebase');
+    if (auth.currentUser) {
+        await unregisterFromPush(auth.currentUser.uid);
+    }
+    await signOut(auth);
 }
 
 export function listenToUserId(onChange) {

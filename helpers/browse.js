@@ -3,7 +3,6 @@ import { getService } from '../services';
 import { fetchPage } from './database';
 import { listenToPages } from './listeners';
 
-export const RADII_KM = [2, 5, 10, 25];
 export const SORT_ORDERS = {
     newest: ['createdAt', 'desc'],
     deadline: ['deadline', 'asc'],

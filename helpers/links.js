@@ -32,6 +32,10 @@ export function openDialler(phone) {
     return Linking.openURL(`tel:${phone}`);
 }
 
+export function openMailComposer(address) {
+    return Linking.openURL(`mailto:${address}`);
+}
+
 export function openDirections({ lat, lng }) {
     const point = `${lat},${lng}`;
     return Linking.openURL(

@@ -3,6 +3,8 @@ import { RequestError } from '../functions/domain/RequestError';
 import { getCompositeId } from '../functions/domain/ids';
 import { commitWrites, getDocumentRef } from './database';
 
+const EMPTY_OFFER = { message: '', voiceUrl: null, voiceSecs: null, availableAt: null };
+
 export function getOfferSource(taskId, helperId) {
     return { path: `offers/${getCompositeId(taskId, helperId)}`, retention: 'recent' };
 }
@@ -38,7 +40,7 @@ export function getMadeOffersSource(helperId) {
     };
 }
 
-/** Makes an offer, or with `isEdit` changes the pending one. */
+/** Makes an offer, or with `isEdit` changes `fields` of the pending one. */
 export function saveOffer({ task, helperId, isEdit }, fields) {
     const offerRef = getDocumentRef(getOfferSource(task.id, helperId).path);
     return commitWrites(async (transaction) => {
@@ -47,6 +49,8 @@ export function saveOffer({ task, helperId, isEdit }, fields) {
             throw new RequestError('offerExists');
         }
         transaction.set(offerRef, {
+            ...EMPTY_OFFER,
+            ...earlierOffer,
             ...fields,
             taskId: task.id,
             posterId: task.posterId,

@@ -11,7 +11,10 @@ export function getReviewSource(taskId, authorId) {
 export function getReceivedReviewsSource(userId) {
     return {
         path: 'reviews',
-        filters: [['toId', '==', userId]],
+        filters: [
+            ['toId', '==', userId],
+            ['isHidden', '==', false],
+        ],
         order: [['createdAt', 'desc']],
         pageSize: 10,
         retention: 'recent',

@@ -14,3 +14,10 @@ export async function shareTextFile({ fileName, mimeType, text }) {
     await file.write(text);
     await shareAsync(file.uri, { mimeType });
 }
+
+export async function shareRemoteFile({ fileName, uri }) {
+    // `fileName` comes from another user, so it must not be able to name a path.
+    const file = new File(Paths.cache, fileName.replace(/[/\\%]|^\./g, '_'));
+    await File.downloadFileAsync(uri, file, { idempotent: true });
+    await shareAsync(file.uri);
+}

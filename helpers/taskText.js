@@ -12,6 +12,12 @@ export function formatTaskLocation(task, origin) {
         : areaName;
 }
 
+export function formatAddress(task, contact) {
+    return [contact?.addressText, contact?.landmark, getLocalName(task.areaNames)]
+        .filter(Boolean)
+        .join(', ');
+}
+
 /** Returns the agreed amount of an assigned task, and otherwise its budget. */
 export function getTaskPaise(task) {
     return task.helperId ? task.agreedPaise : task.budgetPaise;

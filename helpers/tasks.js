@@ -9,6 +9,10 @@ export function getContactSource(taskId) {
     return { path: `tasks/${taskId}/private/contact` };
 }
 
+export function getStartCodeSource(taskId) {
+    return { path: `tasks/${taskId}/private/start`, retention: 'recent' };
+}
+
 export function getTimelineSource(taskId) {
     return {
         path: `tasks/${taskId}/events`,
@@ -36,8 +40,14 @@ export function isActiveTask(task) {
     return ACTIVE_STATUSES.includes(task.status);
 }
 
-export function saveTask(taskId, task) {
-    return callAction('tasks', 'saveTask', { taskId, task });
+/** `task` has the `role` that useTask adds. */
+export function getOtherPartyId(task) {
+    return task.role === 'poster' ? task.helperId : task.posterId;
+}
+
+/** With `sourceTaskId`, the server invites that earlier task's helper or bidders. */
+export function saveTask({ taskId, sourceTaskId, task }) {
+    return callAction('tasks', 'saveTask', { taskId, sourceTaskId, task });
 }
 
 /** The server applies each `requestId` once, so a retry reuses it. */

@@ -28,5 +28,5 @@ export default function useAction(action) {
         }
     }
 
-    return { ...state, run };
+    return { ...state, run, getIsRunning: () => isRunningRef.current };
 }

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { fetchBrowsePage, listenToNewTasks } from '../helpers/browse';
 import { getSavedData, saveData } from '../stores/savedData';
+import { useAccount } from '../stores/session';
 import { useBrowseFilters } from '../stores/viewPreferences';
 import useFetchedList from './useFetchedList';
 import useRequestState from './useRequestState';
@@ -43,9 +44,15 @@ export default function useBrowseFeed(origin) {
 
     const savedPage = getSavedData('pinned', storageKey);
     const shownPage = !items && savedPage?.filterKey === filterKey ? savedPage : { items, origin };
+    const { blockedIds } = useAccount();
+    const shownItems = shownPage.items;
+    const unblockedItems = useMemo(
+        () => shownItems?.filter((task) => !blockedIds.includes(task.posterId)),
+        [shownItems, blockedIds],
+    );
     return {
         ...list,
-        items: shownPage.items,
+        items: unblockedItems,
         origin: shownPage.origin,
         filterKey,
         hasNewTasks: newTaskSignal.hasNewTasks,

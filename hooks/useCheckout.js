@@ -7,8 +7,8 @@ import { useAccount } from '../stores/session';
 import useAction from './useAction';
 import useDocument from './useDocument';
 
-/** `terms` is { taskId, helperId, amountPaise }: what the poster sees and the server must match. */
-export default function useCheckout(terms) {
+/** `terms` is { taskId, helperId, amountPaise, extraId? }, which the server must match. */
+export default function useCheckout(task, terms) {
     const { credits } = useAccount();
     const [useCredit, setUseCredit] = useState(false);
     const [result, setResult] = useState(null);
@@ -24,7 +24,11 @@ export default function useCheckout(terms) {
     const { data: payment } = useDocument(result && getPaymentSource(result.paymentId));
 
     return {
-        totals: getCheckoutTotals(terms.amountPaise, useCredit),
+        totals: getCheckoutTotals(
+            terms.amountPaise,
+            useCredit,
+            terms.extraId ? task.agreedPaise : 0,
+        ),
         credits,
         useCredit,
         setUseCredit,

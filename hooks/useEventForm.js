@@ -1,28 +1,43 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { EVENT_SCHEMAS } from '../functions/domain/eventSchemas';
-import { getUploadedUrls } from '../helpers/attachments';
+import { createEventSchemas } from '../functions/domain/eventSchemas';
+import { amountTextSchema } from '../functions/domain/money';
+import { toEventMedia } from '../helpers/attachments';
+import { getNow } from '../helpers/dates';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
-import useTaskEvent from './useTaskEvent';
+import useTaskEvent, { QUEUED_EVENTS } from './useTaskEvent';
 
-function toDetails(values) {
-    return { ...values, imageUrls: getUploadedUrls(values.photos) };
-}
+const EVENT_SCHEMAS = createEventSchemas(getNow, amountTextSchema);
+const EMPTY_VALUES = {
+    issueReason: null,
+    time: null,
+    code: '',
+    amountPaise: '',
+    text: '',
+    photos: [],
+    documents: [],
+};
 
-/** The form for the details of a task event, with `text` and `photos` fields. */
+/** The form for the details of a task event. `detailNames` lists the details that it takes. */
 export default function useEventForm({ taskId, event, onSent }) {
     const sendEvent = useTaskEvent(taskId, event);
+    const isQueued = QUEUED_EVENTS.includes(event);
+    // The outbox needs the attachments themselves, to upload those that failed.
+    const detailsSchema = isQueued ? EVENT_SCHEMAS[event].loose() : EVENT_SCHEMAS[event];
     const form = useSchemaForm({
-        schema: z.preprocess(toDetails, EVENT_SCHEMAS[event]),
-        defaultValues: { text: '', photos: [], issueReason: null },
+        schema: z.preprocess((values) => ({ ...values, ...toEventMedia(values) }), detailsSchema),
+        defaultValues: EMPTY_VALUES,
         async onSubmit(details) {
             await sendEvent(details);
             onSent();
         },
     });
+    const attachments = useWatch({ control: form.control, name: ['photos', 'documents'] }).flat();
     return {
         ...form,
-        isUploading: useIsUploading(useWatch({ control: form.control, name: 'photos' })),
+        isQueued,
+        detailNames: Object.keys(detailsSchema.shape),
+        isUploading: useIsUploading(attachments),
     };
 }

@@ -1,27 +1,60 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RequestError } from '../functions/domain/RequestError';
 import { toAmountText } from '../functions/domain/money';
-import { offerFormSchema } from '../functions/domain/offerSchema';
+import { createOfferFormSchema } from '../functions/domain/offerSchema';
+import { toVoiceAttachments, toVoiceFields } from '../helpers/attachments';
+import { getNow } from '../helpers/dates';
 import { playSuccessHaptic } from '../helpers/haptics';
 import { saveOffer } from '../helpers/offers';
-import { useUserId } from '../stores/session';
+import { enablePush } from '../helpers/push';
+import { useSession } from '../stores/session';
 import { showToast } from '../stores/toast';
+import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
+
+const offerFormSchema = createOfferFormSchema(getNow).loose();
+
+// The rules refuse without a reason, so the causes that the app can know are named here.
+function assertCanOffer(profile) {
+    if (profile.suspended) {
+        throw new RequestError('accountSuspended');
+    }
+    if (profile.mutedUntil > Date.now()) {
+        throw new RequestError('muted');
+    }
+}
 
 /** `editedOffer` is the pending offer to change, or null for a new offer. */
 export default function useOfferForm({ task, editedOffer, onSaved }) {
     const { t } = useTranslation();
-    const helperId = useUserId();
-    return useSchemaForm({
+    const { userId: helperId, profile } = useSession();
+    const form = useSchemaForm({
         schema: offerFormSchema,
         defaultValues: {
             amountPaise: toAmountText(editedOffer?.amountPaise ?? task.budgetPaise),
             message: editedOffer?.message ?? '',
+            availableAt: editedOffer?.availableAt ?? null,
+            voiceNotes: toVoiceAttachments(editedOffer ?? {}),
         },
-        async onSubmit(fields) {
-            await saveOffer({ task, helperId, isEdit: Boolean(editedOffer) }, fields);
+        async onSubmit({ voiceNotes, availableAt, ...fields }) {
+            assertCanOffer(profile);
+            await saveOffer(
+                { task, helperId, isEdit: Boolean(editedOffer) },
+                {
+                    ...fields,
+                    ...toVoiceFields(voiceNotes),
+                    availableAt: availableAt && new Date(availableAt),
+                },
+            );
             playSuccessHaptic();
             showToast(t('offers.sent'));
+            enablePush(helperId);
             onSaved();
         },
     });
+    return {
+        ...form,
+        isUploading: useIsUploading(useWatch({ control: form.control, name: 'voiceNotes' })),
+    };
 }

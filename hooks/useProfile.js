@@ -3,5 +3,5 @@ import useDocument from './useDocument';
 
 /** Returns the public profile of `userId`, or undefined while it loads. */
 export default function useProfile(userId) {
-    return useDocument(getProfileSource(userId)).data;
+    return useDocument(userId && getProfileSource(userId)).data;
 }

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { profileSchema } from '../functions/domain/profileSchema';
 import { getHomeLocation, saveProfile } from '../helpers/account';
 import { getUploadedUrls, toAttachment } from '../helpers/attachments';
+import { enablePush } from '../helpers/push';
 import { useSession } from '../stores/session';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
@@ -18,6 +19,9 @@ export default function useProfileForm(onSaved) {
         },
         async onSubmit({ photos, ...fields }) {
             await saveProfile(userId, { ...fields, photoUrl: getUploadedUrls(photos)[0] ?? null });
+            if (fields.skills.length > 0) {
+                enablePush(userId);
+            }
             onSaved?.();
         },
     });

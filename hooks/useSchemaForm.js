@@ -8,11 +8,12 @@ import useAction from './useAction';
  */
 export default function useSchemaForm({ schema, defaultValues, onSubmit }) {
     const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
-    const { run, isRunning, error } = useAction(onSubmit);
+    const { run, isRunning, getIsRunning, error } = useAction(onSubmit);
     return {
         ...form,
         submit: () => form.handleSubmit((values) => run(values))(),
         isSaving: isRunning,
+        getIsSaving: getIsRunning,
         submitError: error,
     };
 }

@@ -2,19 +2,23 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '../functions/domain/categories';
 import { playSuccessHaptic } from '../helpers/haptics';
+import { enablePush } from '../helpers/push';
 import { taskFormSchema } from '../helpers/taskForm';
 import { saveTask } from '../helpers/tasks';
+import { useUserId } from '../stores/session';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
 
 /** The form behind Post Task and Edit Task. */
-export default function useTaskForm({ taskId, defaultValues, onSaved }) {
+export default function useTaskForm({ taskId, sourceTaskId, defaultValues, onSaved }) {
     const { t } = useTranslation();
+    const userId = useUserId();
     const form = useSchemaForm({
         schema: taskFormSchema,
         defaultValues,
         async onSubmit(task) {
-            await saveTask(taskId, task);
+            await saveTask({ taskId, sourceTaskId, task });
+            enablePush(userId);
             playSuccessHaptic();
             onSaved();
         },

@@ -1,6 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import TourProvider from '../components/tour/TourProvider';
+import useOutboxSync from '../hooks/useOutboxSync';
 import usePaymentRecovery from '../hooks/usePaymentRecovery';
+import usePushSync from '../hooks/usePushSync';
+import useUnreadMessageCount from '../hooks/useUnreadMessageCount';
 import HomeScreen from '../screens/HomeScreen';
 import TabBar from './TabBar';
 import usePendingTaskLink from './usePendingTaskLink';
@@ -9,28 +13,38 @@ const Tabs = createBottomTabNavigator();
 
 export default function MainTabs() {
     const { t } = useTranslation();
+    const unreadCount = useUnreadMessageCount();
     usePendingTaskLink();
+    useOutboxSync();
+    usePushSync();
     usePaymentRecovery();
     return (
-        <Tabs.Navigator
-            screenOptions={{ headerShown: false }}
-            tabBar={(props) => <TabBar {...props} />}
-        >
-            <Tabs.Screen
-                name="Home"
-                component={HomeScreen}
-                options={{ title: t('tabs.home'), icon: 'home' }}
-            />
-            <Tabs.Screen
-                name="Browse"
-                getComponent={() => require('../screens/BrowseScreen').default}
-                options={{ title: t('tabs.browse'), icon: 'compass' }}
-            />
-            <Tabs.Screen
-                name="Profile"
-                getComponent={() => require('../screens/ProfileScreen').default}
-                options={{ title: t('tabs.profile'), icon: 'account' }}
-            />
-        </Tabs.Navigator>
+        <TourProvider>
+            <Tabs.Navigator
+                screenOptions={{ headerShown: false }}
+                tabBar={(props) => <TabBar {...props} />}
+            >
+                <Tabs.Screen
+                    name="Home"
+                    component={HomeScreen}
+                    options={{ title: t('tabs.home'), icon: 'home' }}
+                />
+                <Tabs.Screen
+                    name="Browse"
+                    getComponent={() => require('../screens/BrowseScreen').default}
+                    options={{ title: t('tabs.browse'), icon: 'compass' }}
+                />
+                <Tabs.Screen
+                    name="Chats"
+                    getComponent={() => require('../screens/ChatsScreen').default}
+                    options={{ title: t('tabs.chats'), icon: 'chat', unreadCount }}
+                />
+                <Tabs.Screen
+                    name="Profile"
+                    getComponent={() => require('../screens/ProfileScreen').default}
+                    options={{ title: t('tabs.profile'), icon: 'account' }}
+                />
+            </Tabs.Navigator>
+        </TourProvider>
     );
 }

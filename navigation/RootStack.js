@@ -30,6 +30,12 @@ const SCREENS_BY_STATUS = {
             />
         </>
     ),
+    needsConsent: (
+        <Stack.Screen
+            name="Consent"
+            getComponent={() => require('../screens/ConsentScreen').default}
+        />
+    ),
     needsProfile: (
         <Stack.Screen
             name="ProfileSetup"
@@ -81,6 +87,16 @@ export default function RootStack() {
                     }}
                 >
                     {SCREENS_BY_STATUS[status]}
+                    <Stack.Group navigationKey={status}>
+                        <Stack.Screen
+                            name="Help"
+                            getComponent={() => require('../screens/HelpScreen').default}
+                        />
+                        <Stack.Screen
+                            name="Legal"
+                            getComponent={() => require('../screens/LegalScreen').default}
+                        />
+                    </Stack.Group>
                 </Stack.Navigator>
             )}
         </NavigationContainer>

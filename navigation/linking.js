@@ -23,7 +23,9 @@ export function createLinkingOptions() {
             // Puts the tabs under a linked screen, so that Back goes Home.
             initialRouteName: 'Tabs',
             screens: {
-                Tabs: { screens: { Home: '', Browse: 'browse', Profile: 'profile' } },
+                Tabs: {
+                    screens: { Home: '', Browse: 'browse', Chats: 'chats', Profile: 'profile' },
+                },
                 ...Object.fromEntries(stackScreens),
             },
         },

@@ -1,29 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckoutBody from '../components/money/CheckoutBody';
 import DataBoundary from '../components/ui/DataBoundary';
 import Screen from '../components/ui/Screen';
-import { playSuccessHaptic } from '../helpers/haptics';
 import { getOfferSource } from '../helpers/offers';
+import useCheckoutExit from '../hooks/useCheckoutExit';
 import useDocument from '../hooks/useDocument';
 import useTask from '../hooks/useTask';
 
-export default function CheckoutScreen({ route, navigation }) {
+export default function CheckoutScreen({ route }) {
     const { t } = useTranslation();
     const { taskId, helperId } = route.params;
-    const isFocused = useIsFocused();
     const taskRequest = useTask(taskId);
     const offerRequest = useDocument(getOfferSource(taskId, helperId));
-    const isPaid = Boolean(taskRequest.data?.helperId);
-
-    useEffect(() => {
-        if (isPaid && isFocused) {
-            playSuccessHaptic();
-            navigation.popTo('ActiveTask', { taskId });
-        }
-    }, [isPaid, isFocused, navigation, taskId]);
-
+    useCheckoutExit(taskId, Boolean(taskRequest.data?.helperId));
     return (
         <Screen title={t('checkout.title')}>
             <DataBoundary request={taskRequest}>

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import TaskForm from '../components/tasks/TaskForm';
+import TaskValuesBoundary from '../components/tasks/TaskValuesBoundary';
 import Banner from '../components/ui/Banner';
-import DataBoundary from '../components/ui/DataBoundary';
 import Screen from '../components/ui/Screen';
-import { toTaskValues } from '../helpers/taskForm';
-import { getContactSource } from '../helpers/tasks';
-import useDocument from '../hooks/useDocument';
-import useTask from '../hooks/useTask';
 import useTaskForm from '../hooks/useTaskForm';
 
-function EditTaskForm({ task, contact, onSaved }) {
+function EditTaskForm({ task, values, onSaved }) {
     const { t } = useTranslation();
-    const form = useTaskForm({
-        taskId: task.id,
-        defaultValues: toTaskValues(task, contact),
-        onSaved,
-    });
+    const form = useTaskForm({ taskId: task.id, defaultValues: values, onSaved });
     const count = task.offerCount;
     return (
         <TaskForm
@@ -29,23 +21,13 @@ function EditTaskForm({ task, contact, onSaved }) {
 
 export default function EditTaskScreen({ route, navigation }) {
     const { t } = useTranslation();
-    const taskRequest = useTask(route.params.taskId);
-    const contactRequest = useDocument(getContactSource(route.params.taskId));
     return (
         <Screen title={t('taskForm.editTitle')}>
-            <DataBoundary request={taskRequest}>
-                {(task) => (
-                    <DataBoundary request={contactRequest}>
-                        {(contact) => (
-                            <EditTaskForm
-                                task={task}
-                                contact={contact}
-                                onSaved={navigation.goBack}
-                            />
-                        )}
-                    </DataBoundary>
+            <TaskValuesBoundary taskId={route.params.taskId}>
+                {(task, values) => (
+                    <EditTaskForm task={task} values={values} onSaved={navigation.goBack} />
                 )}
-            </DataBoundary>
+            </TaskValuesBoundary>
         </Screen>
     );
 }

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import InboxButton from '../components/people/InboxButton';
+import SuspensionBanner from '../components/safety/SuspensionBanner';
 import PostedTaskList from '../components/tasks/PostedTaskList';
 import WorkList from '../components/tasks/WorkList';
 import IconText from '../components/ui/IconText';
 import SegmentedTabs from '../components/ui/SegmentedTabs';
 import TabScreen from '../components/ui/TabScreen';
 import { getLocalName } from '../helpers/i18n';
+import useFirstRunTour from '../hooks/useFirstRunTour';
 import useHomeLists from '../hooks/useHomeLists';
 import { useSession } from '../stores/session';
 import { useHomeSegment } from '../stores/viewPreferences';
@@ -17,6 +19,7 @@ export default function HomeScreen() {
     const { profile, account } = useSession();
     const { segment } = useHomeSegment();
     const { postedTasks, work } = useHomeLists();
+    useFirstRunTour();
     return (
         <TabScreen
             title={t('home.greeting', { name: profile.name.split(' ')[0] })}
@@ -29,13 +32,16 @@ export default function HomeScreen() {
             }
             headerActions={<InboxButton />}
             headerContent={
-                <SegmentedTabs
-                    isOnHeader
-                    values={SEGMENTS}
-                    value={segment}
-                    getLabel={(option) => t(`home.segments.${option}`)}
-                    onChange={(option) => useHomeSegment.setState({ segment: option })}
-                />
+                <>
+                    <SuspensionBanner />
+                    <SegmentedTabs
+                        isOnHeader
+                        values={SEGMENTS}
+                        value={segment}
+                        getLabel={(option) => t(`home.segments.${option}`)}
+                        onChange={(option) => useHomeSegment.setState({ segment: option })}
+                    />
+                </>
             }
         >
             {segment === 'tasks' ? <PostedTaskList list={postedTasks} /> : <WorkList list={work} />}

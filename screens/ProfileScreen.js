@@ -83,9 +83,31 @@ export default function ProfileScreen({ navigation }) {
                         onPress={linkTo('UserProfile', { userId })}
                     />
                 </Card>
+                <Card>
+                    <ListRow
+                        icon="bell-ring-outline"
+                        label={t('alerts.title')}
+                        hint={t(
+                            account.alerts.isAvailable ? 'alerts.available' : 'alerts.unavailable',
+                        )}
+                        onPress={linkTo('AlertSettings')}
+                    />
+                </Card>
                 <InviteCard />
                 <DisplaySettings />
                 <Card>
+                    <ListRow
+                        icon="help-circle-outline"
+                        tone="neutral"
+                        label={t('help.title')}
+                        onPress={linkTo('Help')}
+                    />
+                    <ListRow
+                        icon="cancel"
+                        tone="neutral"
+                        label={t('safety.blockedTitle')}
+                        onPress={linkTo('BlockedUsers')}
+                    />
                     <ListRow
                         icon="download-outline"
                         tone="neutral"

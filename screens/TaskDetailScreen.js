@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import SafetyButton from '../components/safety/SafetyButton';
 import HelperTaskDetail from '../components/tasks/HelperTaskDetail';
 import PosterTaskDetail from '../components/tasks/PosterTaskDetail';
 import DataBoundary from '../components/ui/DataBoundary';
@@ -25,12 +26,17 @@ export default function TaskDetailScreen({ route, navigation }) {
         <Screen
             title={t('task.title')}
             headerActions={
-                task?.status === 'open' && (
-                    <IconButton
-                        icon="share-variant-outline"
-                        label={t('common.share')}
-                        onPress={shareTask}
-                    />
+                task && (
+                    <>
+                        {task.status === 'open' && (
+                            <IconButton
+                                icon="share-variant-outline"
+                                label={t('common.share')}
+                                onPress={shareTask}
+                            />
+                        )}
+                        <SafetyButton targetId={task.posterId} subject="task" taskId={task.id} />
+                    </>
                 )
             }
         >

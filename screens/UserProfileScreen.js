@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ProfileSummary from '../components/people/ProfileSummary';
 import ReviewCard from '../components/people/ReviewCard';
+import SafetyButton from '../components/safety/SafetyButton';
 import DataBoundary from '../components/ui/DataBoundary';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
@@ -15,7 +16,10 @@ export default function UserProfileScreen({ route }) {
     const profileRequest = useDocument(getProfileSource(userId));
     const reviews = useLiveList(getReceivedReviewsSource(userId));
     return (
-        <Screen title={t('tabs.profile')}>
+        <Screen
+            title={t('tabs.profile')}
+            headerActions={<SafetyButton targetId={userId} subject="profile" />}
+        >
             <DataBoundary request={profileRequest}>
                 {(profile) => (
                     <PagedList

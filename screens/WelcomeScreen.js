@@ -66,6 +66,13 @@ export default function WelcomeScreen({ navigation }) {
                             onPress={() => setIsInviteExpanded(true)}
                         />
                     )}
+                    <Button
+                        variant="text"
+                        icon="help-circle-outline"
+                        label={t('help.title')}
+                        onPress={() => navigation.navigate('Help')}
+                        style={tw`-mt-3`}
+                    />
                 </FormBody>
             </KeyboardAvoidingView>
         </View>

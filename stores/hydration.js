@@ -1,7 +1,9 @@
 // Screens load lazily, so each persisted store is imported here to be hydrated before the first
 // render and reset at sign-out.
+import './chatDrafts';
 import './draft';
 import './jobContacts';
+import './outbox';
 import './pendingLinks';
 import './savedData';
 import './session';

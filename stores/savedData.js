@@ -1,12 +1,13 @@
 import { createUserStore } from './persistedStore';
 
-const MAX_RECENT_ENTRIES = 60;
+const MAX_ENTRY_COUNTS = { pinned: Infinity, recent: 80, chat: 30 };
 
 // Firestore's cache ends with the process, so the last results are copied here. A source's
-// `retention` selects the store: 'pinned' entries stay, and the oldest 'recent' ones are evicted.
+// `retention` selects the store: a full store evicts the entry that was saved longest ago.
 const STORES = {
     pinned: createUserStore('pinnedData', { entries: {} }),
     recent: createUserStore('recentData', { entries: {} }),
+    chat: createUserStore('chatData', { entries: {} }),
 };
 
 export function getSavedData(retention, key) {
@@ -21,8 +22,7 @@ export function saveData(retention, key, value) {
     const otherEntries = Object.entries(store.getState().entries).filter(
         ([otherKey]) => otherKey !== key,
     );
-    const keptEntries =
-        retention === 'recent' ? otherEntries.slice(1 - MAX_RECENT_ENTRIES) : otherEntries;
+    const keptEntries = otherEntries.slice(1 - MAX_ENTRY_COUNTS[retention]);
     store.setState({ entries: Object.fromEntries([...keptEntries, [key, value]]) });
 }
 

@@ -1,3 +1,4 @@
+import { TERMS_VERSION } from '../functions/domain/legal';
 import { createUserStore, resetUserStores } from './persistedStore';
 
 /** Saved, so that the app opens on Home before Firebase has reached the network. */
@@ -15,13 +16,16 @@ export function setSessionUser(userId) {
     }
 }
 
-/** Returns 'signedOut', 'loading', 'needsProfile' or 'ready'. */
+/** Returns 'signedOut', 'loading', 'needsConsent', 'needsProfile' or 'ready'. */
 export function getSessionStatus({ userId, profile, account }) {
     if (!userId) {
         return 'signedOut';
     }
     if (!profile?.id || !account?.id) {
         return 'loading';
+    }
+    if (account.termsVersion < TERMS_VERSION) {
+        return 'needsConsent';
     }
     return profile.name && account.homeNames ? 'ready' : 'needsProfile';
 }

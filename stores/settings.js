@@ -13,6 +13,7 @@ export const useSettings = createPersistedStore('settings', {
     language: getDeviceLanguage(),
     colourScheme: 'system',
     textScale: 1,
+    hasSeenTour: false,
 });
 
 function applyLanguage({ language }) {

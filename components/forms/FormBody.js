@@ -15,22 +15,26 @@ export default function FormBody({
     submitLabel,
     offlineMessage,
     guardsChanges = false,
+    worksOffline = false,
     children,
 }) {
     const { t } = useTranslation();
-    const isOffline = useIsOffline();
+    const isBlocked = useIsOffline() && !worksOffline;
     const scrollRef = useRef(null);
     return (
         <ScrollBody
             scrollRef={scrollRef}
             footer={
                 <>
-                    <OfflineBanner message={offlineMessage ?? t('offline.needsConnection')} />
-                    {!isOffline && <ErrorBanner error={form.submitError} />}
+                    {isBlocked ? (
+                        <OfflineBanner message={offlineMessage ?? t('offline.needsConnection')} />
+                    ) : (
+                        <ErrorBanner error={form.submitError} />
+                    )}
                     <Button
                         label={form.isUploading ? t('media.uploading') : submitLabel}
                         isLoading={form.isSaving || form.isUploading}
-                        disabled={isOffline}
+                        disabled={isBlocked}
                         onPress={form.submit}
                     />
                 </>

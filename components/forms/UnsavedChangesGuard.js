@@ -10,7 +10,9 @@ export default function UnsavedChangesGuard({ form }) {
     const navigation = useNavigation();
     const { isDirty } = useFormState({ control: form.control });
     const [blockedAction, setBlockedAction] = useState(null);
-    usePreventRemove(isDirty && !form.isSaving, ({ data }) => setBlockedAction(data.action));
+    usePreventRemove(isDirty, ({ data: { action } }) =>
+        form.getIsSaving() ? navigation.dispatch(action) : setBlockedAction(action),
+    );
     if (!blockedAction) {
         return null;
     }

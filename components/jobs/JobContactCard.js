@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMobile } from '../../functions/domain/phone';
-import { getLocalName } from '../../helpers/i18n';
 import { openDialler, openDirections } from '../../helpers/links';
+import { formatAddress } from '../../helpers/taskText';
+import { getOtherPartyId } from '../../helpers/tasks';
 import useAction from '../../hooks/useAction';
 import useAppTheme from '../../hooks/useAppTheme';
 import useJobContact from '../../hooks/useJobContact';
+import ChatButton from '../chat/ChatButton';
 import PersonRow from '../people/PersonRow';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -28,9 +30,7 @@ function ContactDetails({ task, contact }) {
                 <IconText
                     variant="body"
                     icon="map-marker-outline"
-                    label={[contact.addressText, contact.landmark, getLocalName(task.areaNames)]
-                        .filter(Boolean)
-                        .join(', ')}
+                    label={formatAddress(task, contact)}
                 />
             )}
             <View style={tw`flex-row flex-wrap gap-2`}>
@@ -41,6 +41,7 @@ function ContactDetails({ task, contact }) {
                     onPress={call.run}
                     style={tw`grow`}
                 />
+                <ChatButton taskId={task.id} helperId={task.helperId} style={tw`grow`} />
                 {isHelper && isInPerson && (
                     <Button
                         variant="secondary"
@@ -64,8 +65,12 @@ export default function JobContactCard({ task }) {
     return (
         <Section title={t(isHelper ? 'task.postedBy' : 'job.yourHelper')}>
             <Card>
-                <PersonRow userId={isHelper ? task.posterId : task.helperId} isLarge={!isHelper} />
-                {contact?.helperPhone && <ContactDetails task={task} contact={contact} />}
+                <PersonRow userId={getOtherPartyId(task)} isLarge={!isHelper} />
+                {contact?.helperPhone ? (
+                    <ContactDetails task={task} contact={contact} />
+                ) : (
+                    <ChatButton taskId={task.id} helperId={task.helperId} />
+                )}
             </Card>
         </Section>
     );

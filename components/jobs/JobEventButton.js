@@ -1,34 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useTaskEvent from '../../hooks/useTaskEvent';
+import { useOutboxItems } from '../../stores/outbox';
+import AsyncButton from '../ui/AsyncButton';
 import Button from '../ui/Button';
 import ConfirmButton from '../ui/ConfirmButton';
 
 // These events take details, which JobEventScreen asks for.
-const FORM_EVENTS = ['raiseIssue', 'answerIssue'];
-const DESTRUCTIVE_EVENTS = ['cancel', 'withdraw'];
+const FORM_EVENTS = [
+    'proposeTime',
+    'start',
+    'requestExtra',
+    'markDone',
+    'requestChanges',
+    'raiseIssue',
+    'answerIssue',
+];
+// These events move money, so they ask first.
+const REFUND_EVENTS = ['cancel', 'withdraw', 'reportNoShow'];
+const CONFIRMED_EVENTS = [...REFUND_EVENTS, 'confirm'];
 
-export default function JobEventButton({ task, event, isMain = false }) {
+/** The button of `event`, or nothing if the state table does not allow it now. */
+export default function JobEventButton({ task, event, details, isMain = false }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const sendEvent = useTaskEvent(task.id, event);
-    const sideVariant = DESTRUCTIVE_EVENTS.includes(event) ? 'danger' : 'secondary';
-    const variant = isMain ? 'main' : sideVariant;
+    const isInOutbox = useOutboxItems(task.id).some((item) => item.event === event);
+    const sideVariant = REFUND_EVENTS.includes(event) ? 'danger' : 'secondary';
+    const buttonProps = {
+        label: t(`actions.${event}.label`, { context: task.role }),
+        variant: isMain ? 'main' : sideVariant,
+        disabled: isInOutbox,
+    };
+
+    if (!task.events.includes(event)) {
+        return null;
+    }
     if (FORM_EVENTS.includes(event)) {
         return (
             <Button
-                variant={variant}
-                label={t(`actions.${event}.label`)}
+                {...buttonProps}
                 onPress={() => navigation.navigate('JobEvent', { taskId: task.id, event })}
             />
         );
     }
-    return (
-        <ConfirmButton
-            variant={variant}
-            textKey={`actions.${event}`}
-            values={{ amount: task.agreedPaise }}
-            onConfirm={sendEvent}
-        />
-    );
+    if (CONFIRMED_EVENTS.includes(event)) {
+        return (
+            <ConfirmButton
+                {...buttonProps}
+                textKey={`actions.${event}`}
+                values={{ amount: task.agreedPaise }}
+                onConfirm={sendEvent}
+            />
+        );
+    }
+    return <AsyncButton {...buttonProps} onPress={() => sendEvent(details)} />;
 }

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { EVENT_SCHEMAS, ISSUE_REASONS } from '../../functions/domain/eventSchemas';
+import { ISSUE_REASONS } from '../../functions/domain/eventSchemas';
 import useEventForm from '../../hooks/useEventForm';
+import AmountField from '../forms/AmountField';
 import ChipGroup from '../forms/ChipGroup';
 import Field from '../forms/Field';
 import FormBody from '../forms/FormBody';
 import TextField from '../forms/TextField';
+import TimeInput from '../forms/TimeInput';
+import DocumentInput from '../media/DocumentInput';
 import PhotoInput from '../media/PhotoInput';
 import Banner from '../ui/Banner';
 
@@ -13,14 +16,19 @@ export default function JobEventForm({ task, event, onSent }) {
     const { t } = useTranslation();
     const form = useEventForm({ taskId: task.id, event, onSent });
     const { control } = form;
-    const { shape } = EVENT_SCHEMAS[event];
+    const hasDetail = (name) => form.detailNames.includes(name);
     return (
-        <FormBody form={form} guardsChanges submitLabel={t(`actions.${event}.confirm`)}>
+        <FormBody
+            form={form}
+            guardsChanges
+            worksOffline={form.isQueued}
+            submitLabel={t(`actions.${event}.confirm`)}
+        >
             <Banner
                 tone="positive"
                 message={t(`actions.${event}.message`, { amount: task.agreedPaise })}
             />
-            {shape.issueReason && (
+            {hasDetail('issueReason') && (
                 <Field control={control} name="issueReason" label={t('issue.reason')}>
                     {(field) => (
                         <ChipGroup
@@ -31,17 +39,52 @@ export default function JobEventForm({ task, event, onSent }) {
                     )}
                 </Field>
             )}
-            {shape.text && (
+            {hasDetail('time') && (
+                <Field control={control} name="time" label={t('common.time')}>
+                    {(field) => <TimeInput {...field} />}
+                </Field>
+            )}
+            {hasDetail('code') && (
+                <TextField
+                    control={control}
+                    name="code"
+                    label={t('doorstep.startCode')}
+                    variant="title"
+                    inputMode="numeric"
+                    autoFocus
+                />
+            )}
+            {hasDetail('amountPaise') && (
+                <AmountField control={control} name="amountPaise" label={t('common.amount')} />
+            )}
+            {hasDetail('text') && (
                 <TextField
                     control={control}
                     name="text"
                     label={t(`actions.${event}.textLabel`)}
+                    isOptional={event === 'markDone'}
                     multiline
                 />
             )}
-            {shape.imageUrls && (
-                <Field control={control} name="photos" label={t('media.photos')} isOptional>
+            {hasDetail('imageUrls') && (
+                <Field
+                    control={control}
+                    name="photos"
+                    label={t('media.photos', { context: event })}
+                    isOptional
+                >
                     {(field) => <PhotoInput {...field} />}
+                </Field>
+            )}
+            {hasDetail('files') && task.mode === 'online' && (
+                <Field
+                    control={control}
+                    name="documents"
+                    label={t('media.files')}
+                    hint={t('media.filesHint')}
+                    isOptional
+                >
+                    {(field) => <DocumentInput {...field} />}
                 </Field>
             )}
         </FormBody>

@@ -18,7 +18,7 @@ export default function JobStatusCard({ task }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const navigation = useNavigation();
-    const nextTime = task.status === 'done_pending' ? task.autoCompleteAt : task.deadline;
+    const nextTime = task.status === 'done_pending' ? task.autoCompleteAt : task.dueAt;
     return (
         <Card>
             <Touchable

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../helpers/dates';
 import useAppTheme from '../../hooks/useAppTheme';
-import PhotoStrip from '../media/PhotoStrip';
 import AppText from '../ui/AppText';
-import Badge from '../ui/Badge';
+import EventDetails from './EventDetails';
 
 export default function TimelineEntry({ entry: { event, role, details, createdAt } }) {
     const { t } = useTranslation();
@@ -18,17 +17,17 @@ export default function TimelineEntry({ entry: { event, role, details, createdAt
             <View style={tw`flex-1 gap-1`}>
                 <View>
                     <AppText variant="strong">
-                        {t(`timeline.${event}`, { context: role, amount: details.amountPaise })}
+                        {t(`timeline.${event}`, {
+                            context: role,
+                            amount: details.amountPaise,
+                            time: details.time && formatDayAndTime(details.time),
+                        })}
                     </AppText>
                     <AppText variant="caption" colour="muted">
                         {formatDayAndTime(createdAt)}
                     </AppText>
                 </View>
-                {details.issueReason && (
-                    <Badge tone="danger" label={t(`issue.reasons.${details.issueReason}`)} />
-                )}
-                {Boolean(details.text) && <AppText selectable>{details.text}</AppText>}
-                <PhotoStrip urls={details.imageUrls ?? []} />
+                <EventDetails details={details} />
             </View>
         </View>
     );

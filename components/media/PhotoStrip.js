@@ -6,7 +6,7 @@ import Touchable from '../ui/Touchable';
 import PhotoViewer from './PhotoViewer';
 import StoredImage from './StoredImage';
 
-export default function PhotoStrip({ urls }) {
+export default function PhotoStrip({ urls, size }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const [openIndex, setOpenIndex] = useState(null);
@@ -21,7 +21,10 @@ export default function PhotoStrip({ urls }) {
                     aria-label={t('media.photoOf', { number: index + 1, total: urls.length })}
                     onPress={() => setOpenIndex(index)}
                 >
-                    <StoredImage url={url} style={tw`h-24 w-24 rounded-xl bg-surfaceMuted`} />
+                    <StoredImage
+                        url={url}
+                        style={[tw`h-24 w-24 rounded-xl bg-surfaceMuted`, size]}
+                    />
                 </Touchable>
             ))}
             {openIndex !== null && (

@@ -19,7 +19,7 @@ export default function CheckoutBody({ task, terms }) {
     const isOffline = useIsOffline();
     const [initialPaise] = useState(terms.amountPaise);
     const { totals, credits, useCredit, setUseCredit, pay, isPaying, error, outcome, payment } =
-        useCheckout(terms);
+        useCheckout(task, terms);
     // After 'paid' the screen closes as soon as the task's listener fires.
     const isBusy = isPaying || outcome === 'paid';
     const canRetry = !isBusy && Boolean(error ?? outcome);

@@ -15,7 +15,9 @@ export default function MoneyCard({ title, amountPaise, timeMs, statusLabel, ton
                 <AppText variant="strong" numberOfLines={2} style={tw`flex-1`}>
                     {title}
                 </AppText>
-                <AppText variant="strong">{formatRupees(amountPaise)}</AppText>
+                {Boolean(amountPaise) && (
+                    <AppText variant="strong">{formatRupees(amountPaise)}</AppText>
+                )}
             </View>
             <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
                 <Badge label={statusLabel} tone={tone} />

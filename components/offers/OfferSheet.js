@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useOfferForm from '../../hooks/useOfferForm';
+import AmountField from '../forms/AmountField';
+import Field from '../forms/Field';
 import TextField from '../forms/TextField';
+import TimeInput from '../forms/TimeInput';
+import VoiceInput from '../media/VoiceInput';
+import PhoneWarning from '../safety/PhoneWarning';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
@@ -11,7 +16,10 @@ import Sheet from '../ui/Sheet';
 export default function OfferSheet({ task, pendingOffer, onClose }) {
     const { t } = useTranslation();
     const [editedOffer, setEditedOffer] = useState(pendingOffer);
-    const { control, submit, isSaving, submitError } = useOfferForm({
+    const [isExpanded, setIsExpanded] = useState(
+        Boolean(pendingOffer?.message || pendingOffer?.availableAt),
+    );
+    const { control, submit, isSaving, isUploading, submitError } = useOfferForm({
         task,
         editedOffer,
         onSaved: onClose,
@@ -20,23 +28,44 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
     const isDuplicate = submitError?.reason === 'offerExists';
     return (
         <Sheet title={t(editedOffer ? 'offers.edit' : 'offers.make')} onClose={onClose}>
-            <TextField
+            <AmountField
                 control={control}
                 name="amountPaise"
                 label={t('offers.amount')}
                 hint={t(task.negotiable ? 'offers.keepAll' : 'offers.fixedHint')}
-                prefix="₹"
-                variant="heading"
-                inputMode="decimal"
+                basePaise={task.negotiable ? task.budgetPaise : undefined}
                 readOnly={!task.negotiable}
             />
-            <TextField
-                control={control}
-                name="message"
-                label={t('offers.message')}
-                isOptional
-                multiline
-            />
+            <Field control={control} name="voiceNotes" label={t('media.voiceNote')} isOptional>
+                {(field) => <VoiceInput {...field} />}
+            </Field>
+            {isExpanded ? (
+                <>
+                    <TextField
+                        control={control}
+                        name="message"
+                        label={t('offers.message')}
+                        isOptional
+                        multiline
+                    />
+                    <PhoneWarning control={control} names={['message']} />
+                    <Field
+                        control={control}
+                        name="availableAt"
+                        label={t('offers.when', { context: task.mode })}
+                        isOptional
+                    >
+                        {(field) => <TimeInput {...field} />}
+                    </Field>
+                </>
+            ) : (
+                <Button
+                    variant="text"
+                    icon="plus"
+                    label={t('offers.addDetails')}
+                    onPress={() => setIsExpanded(true)}
+                />
+            )}
             {!isDuplicate && <ErrorBanner error={submitError} />}
             {isDuplicate && !editedOffer && (
                 <Banner
@@ -47,7 +76,7 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
                     }}
                 />
             )}
-            <Button label={t('offers.send')} isLoading={isSaving} onPress={submit} />
+            <Button label={t('offers.send')} isLoading={isSaving || isUploading} onPress={submit} />
         </Sheet>
     );
 }

@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useAppTheme from '../../hooks/useAppTheme';
 import useReceivedOffers from '../../hooks/useReceivedOffers';
 import ChipGroup from '../forms/ChipGroup';
-import Button from '../ui/Button';
 import InlineList from '../ui/InlineList';
 import Section from '../ui/Section';
+import OfferActions from './OfferActions';
 import OfferCard from './OfferCard';
 
 const OFFER_SORTS = ['price', 'rating'];
 
 export default function ReceivedOffers({ task }) {
     const { t } = useTranslation();
-    const { tw } = useAppTheme();
-    const navigation = useNavigation();
     const offers = useReceivedOffers(task);
     const isOpen = task.status === 'open';
     return (
@@ -32,20 +28,7 @@ export default function ReceivedOffers({ task }) {
                 renderItem={(offer) => (
                     <OfferCard
                         offer={offer}
-                        actions={
-                            isOpen && (
-                                <Button
-                                    label={t('offers.accept', { amount: offer.amountPaise })}
-                                    onPress={() =>
-                                        navigation.navigate('Checkout', {
-                                            taskId: task.id,
-                                            helperId: offer.helperId,
-                                        })
-                                    }
-                                    style={tw`min-h-12 grow`}
-                                />
-                            )
-                        }
+                        actions={isOpen && <OfferActions task={task} offer={offer} />}
                     />
                 )}
             />

@@ -14,6 +14,8 @@ const ICONS = {
     payout: 'bank-outline',
     payments: 'receipt-text-outline',
     credits: 'gift-outline',
+    chat: 'chat-outline',
+    sanction: 'shield-alert-outline',
 };
 
 export default function NoticeCard({ notice: { type, values, link, createdAt }, isUnread }) {

@@ -42,6 +42,15 @@ export default function ProfileSummary({ profile }) {
                         label={t('people.completionRate', { percent: completionRate })}
                     />
                 )}
+                {profile.lateCancellationCount > 0 && (
+                    <IconText
+                        icon="alert-outline"
+                        colour="danger"
+                        label={t('people.lateCancellations', {
+                            count: profile.lateCancellationCount,
+                        })}
+                    />
+                )}
             </View>
             {profile.skills.length > 0 && (
                 <View style={tw`flex-row flex-wrap gap-2`}>

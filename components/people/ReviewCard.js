@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatDay } from '../../helpers/dates';
 import { STAR_VALUES } from '../../helpers/reviews';
 import useAppTheme from '../../hooks/useAppTheme';
+import SafetyButton from '../safety/SafetyButton';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -21,7 +22,9 @@ export default function ReviewCard({ review }) {
                         colour="muted"
                     >{`${t(`categories.${review.category}`)} · ${formatDay(review.createdAt)}`}</AppText>
                 }
-            />
+            >
+                <SafetyButton targetId={review.fromId} subject="review" taskId={review.taskId} />
+            </PersonRow>
             <View
                 accessible
                 role="img"

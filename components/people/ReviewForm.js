@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { REVIEW_EDIT_WINDOW_MS, reviewSchema } from '../../functions/domain/reviewSchema';
 import { formatDayAndTime, getNow } from '../../helpers/dates';
 import { saveReview } from '../../helpers/reviews';
+import { getOtherPartyId } from '../../helpers/tasks';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { showToast } from '../../stores/toast';
 import Field from '../forms/Field';
 import FormBody from '../forms/FormBody';
 import TextField from '../forms/TextField';
+import PhoneWarning from '../safety/PhoneWarning';
 import Card from '../ui/Card';
 import PersonRow from './PersonRow';
 import StarInput from './StarInput';
@@ -27,10 +29,7 @@ export default function ReviewForm({ task, review, onSaved }) {
     return (
         <FormBody form={form} guardsChanges submitLabel={t('review.save')}>
             <Card>
-                <PersonRow
-                    userId={task.role === 'poster' ? task.helperId : task.posterId}
-                    isLarge
-                />
+                <PersonRow userId={getOtherPartyId(task)} isLarge />
             </Card>
             <Field
                 control={form.control}
@@ -47,6 +46,7 @@ export default function ReviewForm({ task, review, onSaved }) {
                 isOptional
                 multiline
             />
+            <PhoneWarning control={form.control} names={['comment']} />
         </FormBody>
     );
 }

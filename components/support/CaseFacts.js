@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatMobile } from '../../functions/domain/phone';
+import { formatDayAndTime } from '../../helpers/dates';
 import { openDialler } from '../../helpers/links';
+import { getDisplayName } from '../../helpers/people';
+import MessageBubble from '../chat/MessageBubble';
 import TimelineEntry from '../jobs/TimelineEntry';
 import AmountRow from '../money/AmountRow';
 import TransferCard from '../money/TransferCard';
 import PersonRow from '../people/PersonRow';
+import ReviewCard from '../people/ReviewCard';
 import TaskSummary from '../tasks/TaskSummary';
+import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
@@ -22,34 +28,75 @@ function PhoneRow({ phone, hint }) {
     );
 }
 
+function getPartyRole({ targetId, task }, userId) {
+    if (targetId) {
+        return userId === targetId ? 'reported' : 'reporter';
+    }
+    return userId === task.posterId ? 'poster' : 'helper';
+}
+
+function CaseSummary({
+    supportCase: { kind, amountPaise, contactPhone, reason, text, sanctionText },
+}) {
+    const { t } = useTranslation();
+    const label = t(`support.kinds.${kind}`);
+    return (
+        <Card>
+            {amountPaise ? (
+                <AmountRow label={label} amountPaise={amountPaise} />
+            ) : (
+                <AppText variant="heading">{label}</AppText>
+            )}
+            {reason && <Badge tone="danger" label={t(`safety.reasons.${reason}`)} />}
+            {sanctionText && (
+                <AppText colour="muted">{`${t('sanction.title')}: ${sanctionText}`}</AppText>
+            )}
+            {Boolean(text) && <AppText selectable>{text}</AppText>}
+            {contactPhone && <PhoneRow phone={contactPhone} hint={t('support.deletedContact')} />}
+        </Card>
+    );
+}
+
 export default function CaseFacts({ supportCase }) {
     const { t } = useTranslation();
-    const { kind, amountPaise, contactPhone, transfer, task, parties, events } = supportCase;
+    const { transfer, review, task, parties, events, messages } = supportCase;
+    const getSenderName = ({ senderId }) =>
+        getDisplayName(parties.find(({ id }) => id === senderId));
     return (
         <>
-            <Card>
-                <AmountRow label={t(`support.kinds.${kind}`)} amountPaise={amountPaise} />
-                {contactPhone && (
-                    <PhoneRow phone={contactPhone} hint={t('support.deletedContact')} />
-                )}
-            </Card>
+            <CaseSummary supportCase={supportCase} />
             {transfer && <TransferCard transfer={transfer} />}
-            <TaskSummary task={task} />
+            {review && <ReviewCard review={review} />}
+            {task && <TaskSummary task={task} />}
             {parties.map(({ id, phone }) => (
                 <Card key={id}>
-                    <PersonRow userId={id}>
-                        <Badge label={t(id === task.posterId ? 'roles.poster' : 'roles.helper')} />
-                    </PersonRow>
+                    <Badge label={t(`roles.${getPartyRole(supportCase, id)}`)} />
+                    <PersonRow userId={id} />
                     {phone && <PhoneRow phone={phone} />}
                 </Card>
             ))}
-            <Section title={t('job.timeline')}>
-                <Card>
-                    {events.map((entry) => (
-                        <TimelineEntry key={entry.id} entry={entry} />
+            {events.length > 0 && (
+                <Section title={t('job.timeline')}>
+                    <Card>
+                        {events.map((entry) => (
+                            <TimelineEntry key={entry.id} entry={entry} />
+                        ))}
+                    </Card>
+                </Section>
+            )}
+            {messages.length > 0 && (
+                <Section title={t('chat.open')}>
+                    {messages.map((message) => (
+                        <View key={message.id}>
+                            <AppText
+                                variant="caption"
+                                colour="muted"
+                            >{`${getSenderName(message)} · ${formatDayAndTime(message.createdAt)}`}</AppText>
+                            <MessageBubble message={message} />
+                        </View>
                     ))}
-                </Card>
-            </Section>
+                </Section>
+            )}
         </>
     );
 }

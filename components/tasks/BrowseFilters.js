@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { RADII_KM } from '../../functions/domain/alertSettings';
 import { CATEGORIES } from '../../functions/domain/categories';
-import { RADII_KM, SORT_ORDERS } from '../../helpers/browse';
+import { SORT_ORDERS } from '../../helpers/browse';
 import useAppTheme from '../../hooks/useAppTheme';
 import { useBrowseFilters } from '../../stores/viewPreferences';
 import SelectChip from '../ui/SelectChip';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RADII_KM } from '../../helpers/browse';
+import { RADII_KM } from '../../functions/domain/alertSettings';
 import { useUserId } from '../../stores/session';
 import { useBrowseFilters } from '../../stores/viewPreferences';
 import Badge from '../ui/Badge';

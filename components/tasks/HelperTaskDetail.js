@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getOfferSource, withdrawOffer } from '../../helpers/offers';
 import useAppTheme from '../../hooks/useAppTheme';
 import useDocument from '../../hooks/useDocument';
 import { useUserId } from '../../stores/session';
+import ChatButton from '../chat/ChatButton';
 import OfferCard from '../offers/OfferCard';
 import OfferSheet from '../offers/OfferSheet';
 import Button from '../ui/Button';
@@ -15,20 +17,25 @@ import TaskDetailBody from './TaskDetailBody';
 export default function HelperTaskDetail({ task }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
-    const { data: offer } = useDocument(getOfferSource(task.id, useUserId()));
+    const userId = useUserId();
+    const { data: offer } = useDocument(getOfferSource(task.id, userId));
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const pendingOffer = offer?.status === 'pending' ? offer : null;
-    const offerButton = task.status === 'open' && (
-        <Button
-            label={t(pendingOffer ? 'offers.edit' : 'offers.make')}
-            onPress={() => setIsSheetOpen(true)}
-        />
+    const offerButtons = task.status === 'open' && (
+        <View style={tw`flex-row flex-wrap gap-2`}>
+            <ChatButton taskId={task.id} helperId={userId} style={tw`grow`} />
+            <Button
+                label={t(pendingOffer ? 'offers.edit' : 'offers.make')}
+                onPress={() => setIsSheetOpen(true)}
+                style={tw`grow-3`}
+            />
+        </View>
     );
     return (
         <>
             <TaskDetailBody
                 task={task}
-                footer={task.role === 'helper' ? <OpenJobButton task={task} /> : offerButton}
+                footer={task.role === 'helper' ? <OpenJobButton task={task} /> : offerButtons}
             >
                 {offer && (
                     <Section title={t('offers.yours')}>

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import useAppTheme from '../../hooks/useAppTheme';
 import useTaskEvent from '../../hooks/useTaskEvent';
 import ReceivedOffers from '../offers/ReceivedOffers';
+import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ConfirmButton from '../ui/ConfirmButton';
 import OpenJobButton from './OpenJobButton';
+import RepostButton from './RepostButton';
 import TaskDetailBody from './TaskDetailBody';
 
 export default function PosterTaskDetail({ task }) {
@@ -36,6 +38,18 @@ export default function PosterTaskDetail({ task }) {
             task={task}
             footer={task.helperId ? <OpenJobButton task={task} /> : editButtons}
         >
+            {task.status === 'open' && task.alertedCount !== null && (
+                <Banner
+                    tone="positive"
+                    icon="bell-ring-outline"
+                    message={
+                        task.alertedCount > 0
+                            ? t('alerts.told', { count: task.alertedCount })
+                            : t('alerts.noneTold')
+                    }
+                />
+            )}
+            {!task.helperId && <RepostButton task={task} />}
             <ReceivedOffers task={task} />
         </TaskDetailBody>
     );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TASK_MODES } from '../../functions/domain/taskSchema';
 import { getHomeLocation } from '../../helpers/account';
 import { useAccount } from '../../stores/session';
+import AmountField from '../forms/AmountField';
 import Field from '../forms/Field';
 import FormBody from '../forms/FormBody';
 import TextField from '../forms/TextField';
@@ -10,6 +11,7 @@ import TimeInput from '../forms/TimeInput';
 import PhotoInput from '../media/PhotoInput';
 import VoiceInput from '../media/VoiceInput';
 import LocationInput from '../places/LocationInput';
+import PhoneWarning from '../safety/PhoneWarning';
 import SegmentedTabs from '../ui/SegmentedTabs';
 import SwitchRow from '../ui/SwitchRow';
 import CategoryGrid from './CategoryGrid';
@@ -44,20 +46,14 @@ export default function TaskForm({ form, banner, ...bodyProps }) {
                 isOptional
                 multiline
             />
+            <PhoneWarning control={control} names={['title', 'description']} />
             <Field control={control} name="voiceNotes" label={t('media.voiceNote')} isOptional>
                 {(field) => <VoiceInput {...field} />}
             </Field>
             <Field control={control} name="photos" label={t('media.photos')} isOptional>
                 {(field) => <PhotoInput {...field} />}
             </Field>
-            <TextField
-                control={control}
-                name="budgetPaise"
-                label={t('taskForm.budget')}
-                prefix="₹"
-                variant="heading"
-                inputMode="decimal"
-            />
+            <AmountField control={control} name="budgetPaise" label={t('taskForm.budget')} />
             <Controller
                 control={control}
                 name="negotiable"

@@ -4,6 +4,7 @@ import { formatRupees } from '../../functions/domain/money';
 import { formatDayAndTime } from '../../helpers/dates';
 import { formatTaskLocation } from '../../helpers/taskText';
 import useAppTheme from '../../hooks/useAppTheme';
+import ListenButton from '../chat/ListenButton';
 import PhotoStrip from '../media/PhotoStrip';
 import VoicePlayer from '../media/VoicePlayer';
 import AppText from '../ui/AppText';
@@ -15,6 +16,7 @@ import StatusBadge from './StatusBadge';
 export default function TaskSummary({ task }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
+    const deadlineText = t('task.due', { time: formatDayAndTime(task.deadline) });
     return (
         <Card>
             <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>
@@ -26,9 +28,21 @@ export default function TaskSummary({ task }) {
                     <StatusBadge status={task.status} />
                 </View>
             </View>
-            <AppText role="heading" variant="title">
-                {task.title}
-            </AppText>
+            <View style={tw`flex-row items-center gap-2`}>
+                <AppText role="heading" variant="title" style={tw`flex-1`}>
+                    {task.title}
+                </AppText>
+                <ListenButton
+                    texts={[
+                        task.title,
+                        task.description,
+                        `${t('taskForm.budget')} ${formatRupees(task.budgetPaise)}`,
+                        deadlineText,
+                    ]}
+                    colour="primary"
+                    style={tw`bg-primarySoft`}
+                />
+            </View>
             {task.description !== '' && <AppText selectable>{task.description}</AppText>}
             {task.voiceUrl && <VoicePlayer url={task.voiceUrl} secs={task.voiceSecs} />}
             <PhotoStrip urls={task.imageUrls} />
@@ -40,11 +54,7 @@ export default function TaskSummary({ task }) {
                 </AppText>
                 <AppText variant="title">{formatRupees(task.budgetPaise)}</AppText>
             </View>
-            <IconText
-                variant="body"
-                icon="clock-outline"
-                label={t('task.due', { time: formatDayAndTime(task.deadline) })}
-            />
+            <IconText variant="body" icon="clock-outline" label={deadlineText} />
             <IconText
                 variant="body"
                 icon={task.mode === 'online' ? 'web' : 'map-marker-outline'}

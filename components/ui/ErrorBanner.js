@@ -3,7 +3,7 @@ import { getErrorMessage } from '../../helpers/errors';
 import { CAN_OPEN_SETTINGS, openAppSettings } from '../../helpers/links';
 import Banner from './Banner';
 
-const PERMISSION_REASONS = ['cameraDenied', 'locationDenied', 'microphoneDenied'];
+const PERMISSION_REASONS = ['calendarDenied', 'cameraDenied', 'locationDenied', 'microphoneDenied'];
 
 export default function ErrorBanner({ error }) {
     const { t } = useTranslation();

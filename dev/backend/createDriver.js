@@ -3,6 +3,8 @@ const { getAuth } = require('firebase-admin/auth');
 const { createAccount } = require('../../functions/accounts/createAccount');
 const { DAY_MS } = require('../../functions/domain/durations');
 const { getCompositeId } = require('../../functions/domain/ids');
+const { TERMS_VERSION } = require('../../functions/domain/legal');
+const { EMPTY_MESSAGE } = require('../../functions/domain/messages');
 const { parseMobile } = require('../../functions/domain/phone');
 const {
     getAccountRef,
@@ -11,6 +13,7 @@ const {
     runTransaction,
 } = require('../../functions/runtime/database');
 const { createRandomId } = require('../../functions/runtime/randomId');
+const { refreshAlertSubscription } = require('../../functions/tasks/alertSubscriptions');
 const { AREAS } = require('../sample/areas');
 
 function createPhoneNumber() {
@@ -53,8 +56,12 @@ function createDriver(backend) {
                 homeLng: home.lng,
                 homeLabel: home.areaNames.en,
                 homeNames: home.areaNames,
+                termsVersion: TERMS_VERSION,
             }),
         ]);
+        if (skills.length > 0) {
+            await refreshAlertSubscription(userId);
+        }
         return { id: userId, phone, name };
     }
 
@@ -107,6 +114,9 @@ function createDriver(backend) {
             taskRevision: task.revision,
             amountPaise: task.budgetPaise,
             message: '',
+            voiceUrl: null,
+            voiceSecs: null,
+            availableAt: null,
             status: 'pending',
             createdAt: now,
             updatedAt: now,
@@ -156,6 +166,18 @@ function createDriver(backend) {
         });
     }
 
+    /** Writes the message as the app does, then runs its trigger. */
+    async function sendMessage(sender, threadId, content) {
+        const messageRef = getRef('threads', threadId, 'messages', createRandomId());
+        await messageRef.set({
+            ...EMPTY_MESSAGE,
+            senderId: sender.id,
+            createdAt: new Date(),
+            ...content,
+        });
+        await functions.messageCreated.run({ params: { threadId }, data: await messageRef.get() });
+    }
+
     function savePayoutDetails(user, upiId = 'helper@okaxis') {
         return callAction(user, 'savePayoutDetails', {
             details: { method: 'upi', holderName: user.name, upiId },
@@ -174,6 +196,7 @@ function createDriver(backend) {
         postTask,
         savePayoutDetails,
         sendEvent,
+        sendMessage,
         signUp,
         startCheckout,
         withdrawOffer,

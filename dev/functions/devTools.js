@@ -3,7 +3,7 @@ const { deliverDueWebhooks } = require('./fakeWebhooks');
 const { getFaults, setFaults } = require('./faults');
 
 /** Creates the commands behind the dev panel, the fake payment sheet and the schedule timer. */
-function createDevCommands({ clock, payments, sms, mail }, functions) {
+function createDevCommands({ clock, payments, sms, mail, push }, functions) {
     // The emulator never fires onSchedule.
     async function runSchedules() {
         await deliverDueWebhooks(handlePaymentWebhook, clock.now());
@@ -30,6 +30,8 @@ function createDevCommands({ clock, payments, sms, mail }, functions) {
         runSchedules,
         setFaults,
         submitAttempt: payments.submitAttempt,
+        takePushes: push.takePushes,
+        revokePushToken: push.revokeToken,
     };
 }
 

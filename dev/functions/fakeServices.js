@@ -1,6 +1,7 @@
 const { APP_URL } = require('../endpoints');
 const { createFakeMedia } = require('./fakeMedia');
 const { createFakePayments } = require('./fakePayments');
+const { createFakePush } = require('./fakePush');
 const { createFakeSender } = require('./fakeSender');
 
 const DEV_SETTINGS = {
@@ -21,6 +22,7 @@ function createFakeServices({ clock, stateDirectory }) {
         payments: createFakePayments(clock),
         sms: createFakeSender('sms'),
         mail: createFakeSender('mail'),
+        push: createFakePush(),
         media: createFakeMedia(stateDirectory),
     };
 }

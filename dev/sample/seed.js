@@ -1,4 +1,5 @@
 const { DAY_MS, HOUR_MS } = require('../../functions/domain/durations');
+const { getCompositeId } = require('../../functions/domain/ids');
 const { getDayKey } = require('../../functions/domain/indiaTime');
 const { PAISE_PER_RUPEE } = require('../../functions/domain/money');
 const { createBackend } = require('../backend/createBackend');
@@ -76,12 +77,25 @@ const STEPS_BY_STATUS = {
     ],
 };
 
+async function seedChat(driver, users, sample, taskId) {
+    const messages = sample.chat ?? [];
+    const helperKey = messages.map(([senderKey]) => senderKey).find((key) => key !== sample.poster);
+    for (const [senderKey, content] of messages) {
+        await driver.sendMessage(users[senderKey], getCompositeId(taskId, users[helperKey].id), {
+            ...content,
+            createdAt: new Date(driver.services.clock.now()),
+        });
+    }
+}
+
 async function seedTask(driver, users, sample, index) {
     const parties = { poster: users[sample.poster], helper: users[sample.helper] };
     const { poster, helper } = parties;
     const fields = getTaskFields(sample, index, driver.services.clock.now());
     if (!helper) {
         const taskId = await driver.postTask(poster, fields);
+        await driver.functions.taskCreated.run({ params: { taskId } });
+        await seedChat(driver, users, sample, taskId);
         for (const [helperKey, rupees, message] of sample.offers ?? []) {
             await driver.makeOffer(users[helperKey], taskId, {
                 amountPaise: rupees * PAISE_PER_RUPEE,
@@ -91,6 +105,7 @@ async function seedTask(driver, users, sample, index) {
         return;
     }
     const { taskId } = await driver.createJob(poster, helper, fields);
+    await seedChat(driver, users, sample, taskId);
     for (const [role, event, details] of STEPS_BY_STATUS[sample.status]) {
         await driver.sendEvent(parties[role], taskId, event, details);
     }

@@ -1,5 +1,6 @@
 // `poster`, `helper` and the first element of an offer are keys of PEOPLE; `area` is a key of
-// AREAS, and a task without one is online. An offer is [helper, rupees, message].
+// AREAS, and a task without one is online. An offer is [helper, rupees, message], and a chat
+// message is [sender, content].
 
 // prettier-ignore
 const COMPLETED_TASKS = [
@@ -17,9 +18,9 @@ const COMPLETED_TASKS = [
 const CURRENT_TASKS = [
     { status: 'expired', poster: 'ananya', category: 'errands', area: 'madhapur', rupees: 150, title: 'Collect a parcel from the post office' },
     { status: 'cancelled', poster: 'ananya', helper: 'vikram', category: 'driver', area: 'madhapur', rupees: 900, title: 'Drive my parents to the airport' },
-    { status: 'disputed', poster: 'ananya', helper: 'imran', category: 'painter', area: 'madhapur', rupees: 3500, title: 'Repaint the study wall', description: 'One wall, about 12 by 10 feet, two coats.' },
+    { status: 'disputed', poster: 'ananya', helper: 'imran', category: 'painter', area: 'madhapur', rupees: 3500, title: 'Repaint the study wall', description: 'One wall, about 12 by 10 feet, two coats.', chat: [['ananya', { text: 'Two coats, please.' }], ['imran', { phraseKey: 'yes' }]] },
     { status: 'done_pending', poster: 'ananya', helper: 'sunita', category: 'laundry_cleaning', area: 'madhapur', rupees: 1400, title: 'Deep-clean the kitchen' },
-    { status: 'assigned', poster: 'ananya', helper: 'ramesh', category: 'appliance_repair', area: 'madhapur', rupees: 750, title: 'Washing machine does not drain', description: 'Front loader, six years old. It stops with water still in the drum.' },
+    { status: 'assigned', poster: 'ananya', helper: 'ramesh', category: 'appliance_repair', area: 'madhapur', rupees: 750, title: 'Washing machine does not drain', description: 'Front loader, six years old. It stops with water still in the drum.', chat: [['ramesh', { phraseKey: 'askWhen' }], ['ananya', { text: 'Any time after 4. The watchman knows that you are coming.' }], ['ramesh', { text: 'OK madam. Please keep the machine switched off until then.' }], ['ananya', { phraseKey: 'thanks' }]] },
     { poster: 'farah', category: 'driver', area: 'secunderabad', rupees: 1600, title: 'Driver for a day trip to Warangal', description: 'Our own car, a manual hatchback. We leave at 6 am.' },
     { poster: 'lakshmi', category: 'photographer', area: 'dilsukhnagar', rupees: 6000, title: 'బారసాల ఫంక్షన్‌కి ఫోటోగ్రాఫర్ కావాలి', description: 'ఉదయం 9 నుంచి మధ్యాహ్నం 1 వరకు. సుమారు 60 మంది వస్తారు.' },
     { poster: 'vikram', category: 'other', rupees: 1200, title: 'Translate a restaurant menu into Telugu', description: 'About 70 dishes, in a spreadsheet.', offers: [['farah', 1100, 'I can deliver it by tomorrow evening.']] },
@@ -34,7 +35,7 @@ const CURRENT_TASKS = [
     { poster: 'vikram', category: 'carpenter', area: 'jubileeHills', rupees: 850, title: 'Wardrobe door has come off its hinges' },
     { poster: 'pooja', category: 'cook', area: 'kondapur', rupees: 1500, title: '12 लोगों के लिए रात का खाना बनाना है', description: 'शाकाहारी खाना। सारा सामान घर पर है।' },
     { poster: 'lakshmi', category: 'electrician', area: 'madhapur', rupees: 400, title: 'స్విచ్ బోర్డు మార్చాలి', description: 'వంటగదిలో స్విచ్ బోర్డు నుంచి స్పార్క్ వస్తోంది.' },
-    { poster: 'ananya', category: 'plumber', area: 'madhapur', rupees: 800, title: 'Kitchen tap is leaking', description: 'It drips all night, and the cabinet under the sink is getting wet.', offers: [['srinivas', 800, 'ఈ రోజు సాయంత్రం రాగలను.'], ['imran', 700, 'I am ten minutes away and can bring a new cartridge.']] },
+    { poster: 'ananya', category: 'plumber', area: 'madhapur', rupees: 800, title: 'Kitchen tap is leaking', description: 'It drips all night, and the cabinet under the sink is getting wet.', offers: [['srinivas', 800, 'ఈ రోజు సాయంత్రం రాగలను.'], ['imran', 700, 'I am ten minutes away and can bring a new cartridge.']], chat: [['srinivas', { phraseKey: 'canDo' }], ['ananya', { phraseKey: 'counterOffer', phraseValue: 70000 }], ['srinivas', { phraseKey: 'sendPhoto' }]] },
 ];
 
 module.exports = { COMPLETED_TASKS, CURRENT_TASKS };

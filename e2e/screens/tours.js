@@ -4,12 +4,21 @@ const { createPhoneNumber } = require('../../dev/backend/createDriver');
 
 async function tourSignUp({ page, driver, t, tap, capture }) {
     await capture('welcome');
+    await tap('help.title');
+    await capture('help');
+    await page.getByRole('button').nth(2).click();
+    await capture('terms');
+    await tap('common.back');
+    await tap('common.back');
     const phone = createPhoneNumber();
     await page.getByLabel(t('welcome.phone')).fill(phone);
     await tap('welcome.sendCode');
     await page.getByLabel(t('code.label')).waitFor();
     await capture('code');
     await page.getByLabel(t('code.label')).fill(await driver.getLatestCode(phone));
+    await page.getByText(t('consent.title')).waitFor();
+    await capture('consent');
+    await tap('consent.accept');
     await tap('common.continue');
     await capture('profile-setup-errors');
     await page.getByLabel(t('profileForm.name')).fill('Venkata Satyanarayana Chowdary');
@@ -24,7 +33,7 @@ async function tourSignUp({ page, driver, t, tap, capture }) {
     await capture('browse-empty');
 }
 
-async function tourPoster({ page, ids, open, tap, capture }) {
+async function tourPoster({ page, ids, t, open, tap, capture }) {
     const { taskIds, users } = ids;
     await capture('home');
     await tap('taskForm.post');
@@ -43,6 +52,15 @@ async function tourPoster({ page, ids, open, tap, capture }) {
     await open(`/job/${taskIds.disputed}`, 'job-disputed');
     await open(`/review/${taskIds.done_pending}`, 'review');
     await open(`/user/${users.ramesh.id}`, 'user-profile');
+    await open(`/job/${taskIds.assigned}`, 'job-poster');
+    await open(`/repost/${taskIds.completed}`, 'book-again');
+    await open('/chats', 'chats');
+    await open(`/chat/${taskIds.open}/${users.srinivas.id}`, 'chat-phrases');
+    await tap('safety.title');
+    await capture('safety-sheet');
+    await page.getByText(t('safety.report')).click();
+    await capture('report');
+    await open('/blocked', 'blocked');
     await open('/inbox', 'inbox');
     await open('/payments', 'payments');
     await open(`/payments/${ids.refundedPaymentId}`, 'receipt');
@@ -54,7 +72,7 @@ async function tourPoster({ page, ids, open, tap, capture }) {
     await capture('home-offline');
 }
 
-async function tourHelper({ ids: { taskIds }, open, tap, capture }) {
+async function tourHelper({ ids: { taskIds, users }, open, tap, capture }) {
     await tap('home.segments.work', 'tab');
     await capture('my-work');
     await open('/browse', 'browse');
@@ -64,6 +82,16 @@ async function tourHelper({ ids: { taskIds }, open, tap, capture }) {
     await tap('offers.make');
     await capture('offer-sheet');
     await open(`/job/${taskIds.assigned}`, 'job-helper');
+    await tap('actions.requestExtra.label');
+    await capture('request-extra');
+    await tap('common.back');
+    await tap('actions.proposeTime.label');
+    await capture('propose-time');
+    await tap('common.back');
+    await tap('actions.markDone.label');
+    await capture('mark-done');
+    await open(`/chat/${taskIds.assigned}/${users.ramesh.id}`, 'chat');
+    await open('/alerts', 'alerts');
     await open('/profile', 'profile');
     await open('/profile/edit', 'edit-profile');
     await open('/earnings', 'earnings');

@@ -22,6 +22,7 @@ function isTransportLog(message) {
 const test = baseTest.extend({
     /** Sets up data through the real handlers; see dev/backend/createDriver.js. */
     driver: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
         async ({}, provide) => {
             await provide(
                 createDriver(createBackend({ clock: createFileClock(getStateDirectory()) })),

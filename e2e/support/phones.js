@@ -30,7 +30,7 @@ async function createSessionEntry({ id: userId }) {
 /** Creates a browser context like a phone with `settings`, on which `user`, if any, is signed in. */
 async function createPhoneContext(browser, { user, settings = {}, ...contextOptions }) {
     const localStorage = [
-        createStoreEntry('settings', settings),
+        createStoreEntry('settings', { hasSeenTour: true, ...settings }),
         ...(user ? [await createAuthEntry(user), await createSessionEntry(user)] : []),
     ];
     return browser.newContext({

@@ -30,7 +30,14 @@ async function createOfferedTask(driver, fields) {
     const { poster, helper } = await createParties(driver);
     const taskId = await driver.postTask(poster, fields);
     await driver.makeOffer(helper, taskId);
-    return { poster, helper, taskId, checkoutPath: `/checkout/${taskId}/${helper.id}` };
+    return {
+        poster,
+        helper,
+        taskId,
+        chatPath: `/chat/${taskId}/${helper.id}`,
+        threadId: `${taskId}_${helper.id}`,
+        checkoutPath: `/checkout/${taskId}/${helper.id}`,
+    };
 }
 
 async function createAssignedJob(driver, fields) {

@@ -50,6 +50,7 @@ async function signIn(page, phone = createPhoneNumber()) {
     await fillField(page, 'Mobile number', phone);
     await tapButton(page, 'Send code');
     await enterCodeFromSms(page, phone);
+    await tapButton(page, 'I am 18 or over, and I agree');
 }
 
 async function setUpProfile(page, name) {
@@ -86,6 +87,11 @@ async function payWithCard(page, cardName = /Test card that pays/) {
     await tapButton(page, cardName);
 }
 
+async function sendText(page, text) {
+    await fillField(page, 'Message', text);
+    await tapButton(page, 'Send');
+}
+
 module.exports = {
     enterCodeFromSms,
     fillField,
@@ -93,6 +99,7 @@ module.exports = {
     getButton,
     getText,
     payWithCard,
+    sendText,
     setUpProfile,
     signIn,
     signUp,

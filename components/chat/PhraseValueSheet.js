@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createFutureTimeSchema } from '../../functions/domain/eventSchemas';
+import { amountTextSchema } from '../../functions/domain/money';
+import { PHRASES } from '../../functions/domain/phrases';
+import { getNow } from '../../helpers/dates';
+import { formatPhrase } from '../../helpers/messageText';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import AmountField from '../forms/AmountField';
+import Field from '../forms/Field';
+import TimeInput from '../forms/TimeInput';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+
+const FORMS = {
+    amount: {
+        schema: z.object({ phraseValue: amountTextSchema }),
+        defaultValues: { phraseValue: '' },
+    },
+    time: {
+        schema: z.object({ phraseValue: createFutureTimeSchema(getNow) }),
+        defaultValues: { phraseValue: null },
+    },
+};
+
+/** Asks for the amount or time of a phrase, then calls `onSend({ phraseKey, phraseValue })`. */
+export default function PhraseValueSheet({ phraseKey, budgetPaise, onSend, onClose }) {
+    const { t } = useTranslation();
+    const { valueType } = PHRASES[phraseKey];
+    const { control, submit } = useSchemaForm({
+        ...FORMS[valueType],
+        onSubmit({ phraseValue }) {
+            onClose();
+            onSend({ phraseKey, phraseValue });
+        },
+    });
+    return (
+        <Sheet title={formatPhrase(phraseKey)} onClose={onClose}>
+            {valueType === 'amount' ? (
+                <AmountField
+                    control={control}
+                    name="phraseValue"
+                    label={t('common.amount')}
+                    basePaise={budgetPaise}
+                />
+            ) : (
+                <Field control={control} name="phraseValue" label={t('common.time')}>
+                    {(field) => <TimeInput {...field} />}
+                </Field>
+            )}
+            <Button label={t('chat.send')} onPress={submit} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import LegalLinks from '../components/safety/LegalLinks';
+import AppText from '../components/ui/AppText';
+import AsyncButton from '../components/ui/AsyncButton';
+import Card from '../components/ui/Card';
+import IconText from '../components/ui/IconText';
+import Screen from '../components/ui/Screen';
+import ScrollBody from '../components/ui/ScrollBody';
+import Section from '../components/ui/Section';
+import { LEGAL_PAGES, OPERATOR } from '../functions/domain/legal';
+import { openMailComposer } from '../helpers/links';
+
+const STEP_ICONS = {
+    post: 'clipboard-text-outline',
+    pay: 'shield-lock-outline',
+    release: 'hand-coin-outline',
+    issue: 'headset',
+};
+
+export default function HelpScreen() {
+    const { t } = useTranslation();
+    return (
+        <Screen title={t('help.title')}>
+            <ScrollBody>
+                <Section title={t('help.howItWorks')}>
+                    <Card>
+                        {Object.entries(STEP_ICONS).map(([step, icon]) => (
+                            <IconText
+                                key={step}
+                                variant="body"
+                                icon={icon}
+                                label={t(`help.steps.${step}`)}
+                            />
+                        ))}
+                    </Card>
+                </Section>
+                <Section title={t('help.contact')}>
+                    <Card>
+                        <AppText selectable>{t('legal:contact', OPERATOR)}</AppText>
+                        <AsyncButton
+                            variant="secondary"
+                            icon="email-outline"
+                            label={t('help.writeToUs')}
+                            onPress={() => openMailComposer(OPERATOR.grievanceEmail)}
+                        />
+                    </Card>
+                </Section>
+                <LegalLinks pages={LEGAL_PAGES} />
+                <AppText variant="caption" colour="muted">
+                    {t('places.credit')}
+                </AppText>
+            </ScrollBody>
+        </Screen>
+    );
+}
