@@ -4,6 +4,7 @@ import { getCompositeId } from '../functions/domain/ids';
 import { commitWrites, getDocumentRef } from './database';
 
 const EMPTY_OFFER = { message: '', voiceUrl: null, voiceSecs: null, availableAt: null };
+const MADE_OFFER_PAGE_SIZES = { pending: 10, declined: 3 };
 
 export function getOfferSource(taskId, helperId) {
     return { path: `offers/${getCompositeId(taskId, helperId)}`, retention: 'recent' };
@@ -23,19 +24,16 @@ export function getReceivedOffersSource(task) {
     };
 }
 
-/** The pending offers of `helperId`, then the declined ones. */
-export function getMadeOffersSource(helperId) {
+/** The offers of `helperId` with `status` ('pending' or 'declined'), newest first. */
+export function getMadeOffersSource(helperId, status) {
     return {
         path: 'offers',
         filters: [
             ['helperId', '==', helperId],
-            ['status', 'in', ['pending', 'declined']],
+            ['status', '==', status],
         ],
-        order: [
-            ['status', 'desc'],
-            ['updatedAt', 'desc'],
-        ],
-        pageSize: 10,
+        order: [['updatedAt', 'desc']],
+        pageSize: MADE_OFFER_PAGE_SIZES[status],
         retention: 'pinned',
     };
 }

@@ -35,24 +35,25 @@ function useJobContactSync(taskLists) {
 }
 
 /** Orders My work as active jobs, pending offers, past jobs and declined offers. */
-function mergeWorkLists(jobs, offers) {
+function mergeWorkLists(jobs, pendingOffers, declinedOffers) {
+    const lists = [jobs, pendingOffers, declinedOffers];
     const toRows = (section, items) => items.map((item) => ({ id: item.id, section, item }));
-    const filterOffers = (status) => offers.items.filter((offer) => offer.status === status);
     return {
-        items: jobs.items &&
-            offers.items && [
-                ...toRows('activeJobs', jobs.items.filter(isActiveTask)),
-                ...toRows('pendingOffers', filterOffers('pending')),
-                ...toRows(
-                    'pastJobs',
-                    jobs.items.filter((task) => !isActiveTask(task)),
-                ),
-                ...toRows('declinedOffers', jobs.hasMore ? [] : filterOffers('declined')),
-            ],
-        hasMore: jobs.hasMore || offers.hasMore,
-        error: jobs.error ?? offers.error,
-        loadMore: () => [jobs, offers].forEach((list) => list.loadMore()),
-        retry: () => [jobs, offers].forEach((list) => list.retry()),
+        items: lists.every((list) => list.items)
+            ? [
+                  ...toRows('activeJobs', jobs.items.filter(isActiveTask)),
+                  ...toRows('pendingOffers', pendingOffers.items),
+                  ...toRows(
+                      'pastJobs',
+                      jobs.items.filter((task) => !isActiveTask(task)),
+                  ),
+                  ...toRows('declinedOffers', jobs.hasMore ? [] : declinedOffers.items),
+              ]
+            : undefined,
+        hasMore: lists.some((list) => list.hasMore),
+        error: lists.find((list) => list.error)?.error,
+        loadMore: () => lists.forEach((list) => list.loadMore()),
+        retry: () => lists.forEach((list) => list.retry()),
     };
 }
 
@@ -60,7 +61,8 @@ export default function useHomeLists() {
     const userId = useUserId();
     const postedTasks = useLiveList(getOwnTasksSource(userId, 'poster'));
     const jobs = useLiveList(getOwnTasksSource(userId, 'helper'));
-    const offers = useLiveList(getMadeOffersSource(userId));
+    const pendingOffers = useLiveList(getMadeOffersSource(userId, 'pending'));
+    const declinedOffers = useLiveList(getMadeOffersSource(userId, 'declined'));
     useJobContactSync([postedTasks, jobs]);
-    return { postedTasks, work: mergeWorkLists(jobs, offers) };
+    return { postedTasks, work: mergeWorkLists(jobs, pendingOffers, declinedOffers) };
 }
