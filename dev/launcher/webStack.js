@@ -4,21 +4,26 @@ const { WEB_EXPORT_DIRECTORY, exportDevWeb } = require('./expo');
 const { assertPortFree, findChromium } = require('./prerequisites');
 const { startProcess } = require('./processes');
 
+function serveDirectory(directory, port) {
+    startProcess('sirv', [
+        directory,
+        '--single',
+        '--quiet',
+        '--etag',
+        '--host',
+        'localhost',
+        '--port',
+        String(port),
+    ]);
+}
+
 /** Serves a fresh web export of the dev entry, on empty emulators. */
 async function startWebStack(runName) {
     findChromium();
     await assertPortFree(PORTS.app, 'app');
     await exportDevWeb();
-    startProcess('sirv', [
-        WEB_EXPORT_DIRECTORY,
-        '--single',
-        '--quiet',
-        '--host',
-        'localhost',
-        '--port',
-        String(PORTS.app),
-    ]);
+    serveDirectory(WEB_EXPORT_DIRECTORY, PORTS.app);
     await startEmptyEmulators(runName);
 }
 
-module.exports = { startWebStack };
+module.exports = { serveDirectory, startWebStack };
