@@ -20,6 +20,13 @@ function createPhoneNumber() {
     return `98${randomInt(1e7, 1e8)}`;
 }
 
+/** Runs `write(ref)` and returns the `data` of the trigger event that it causes. */
+async function captureChange(ref, write) {
+    const before = await ref.get();
+    await write(ref);
+    return { before, after: await ref.get() };
+}
+
 /** Creates the steps that users take, on top of a backend from createBackend(). */
 function createDriver(backend) {
     const { callAction, functions, services } = backend;
@@ -102,12 +109,19 @@ function createDriver(backend) {
         return taskId;
     }
 
-    /** Writes the offer as the app does, then runs its trigger. */
+    /** Writes `fields` of the offer as the app does, then runs its trigger. */
+    async function writeOffer(offerId, fields) {
+        const data = await captureChange(getRef('offers', offerId), (ref) =>
+            ref.set(fields, { merge: true }),
+        );
+        await functions.offerWritten.run({ params: { offerId }, data });
+    }
+
     async function makeOffer(helper, taskId, fields = {}) {
         const task = await getRecord(getRef('tasks', taskId));
         const offerId = getCompositeId(taskId, helper.id);
         const now = new Date(services.clock.now());
-        await getRef('offers', offerId).set({
+        await writeOffer(offerId, {
             taskId,
             helperId: helper.id,
             posterId: task.posterId,
@@ -122,13 +136,11 @@ function createDriver(backend) {
             updatedAt: now,
             ...fields,
         });
-        await functions.offerWritten.run({ params: { offerId } });
         return offerId;
     }
 
-    async function withdrawOffer(offerId) {
-        await getRef('offers', offerId).update({ status: 'withdrawn' });
-        await functions.offerWritten.run({ params: { offerId } });
+    function withdrawOffer(offerId) {
+        return writeOffer(offerId, { status: 'withdrawn' });
     }
 
     async function startCheckout(poster, taskId, helper, { useCredit = false } = {}) {
@@ -139,6 +151,18 @@ function createDriver(backend) {
             taskId,
             helperId: helper.id,
             amountPaise,
+            useCredit,
+        });
+    }
+
+    /** Starts the checkout of the extra that waits on the task. */
+    async function startExtraCheckout(poster, taskId, { useCredit = false } = {}) {
+        const { helperId, extraId, extraPaise } = await getRecord(getRef('tasks', taskId));
+        return callAction(poster, 'startCheckout', {
+            taskId,
+            helperId,
+            extraId,
+            amountPaise: extraPaise,
             useCredit,
         });
     }
@@ -199,8 +223,9 @@ function createDriver(backend) {
         sendMessage,
         signUp,
         startCheckout,
+        startExtraCheckout,
         withdrawOffer,
     };
 }
 
-module.exports = { createDriver, createPhoneNumber };
+module.exports = { captureChange, createDriver, createPhoneNumber };

@@ -27,6 +27,10 @@ async function createProcessorOrder(payment, phone) {
 
 /** Returns `{ paymentId, outcome }`, plus `order` when the app should open the payment sheet. */
 async function startCheckout(input, { userId }) {
+    // A suspended poster cannot hire, but can pay an extra on a job in progress.
+    if (!input.extraId && (await getRecord(getRef('users', userId))).suspended) {
+        throw new RequestError('accountSuspended');
+    }
     const [earlierOrder] = await listRecords(
         getLiveOrdersQuery(userId).where('taskId', '==', input.taskId),
     );
@@ -61,7 +65,7 @@ async function checkPayment({ paymentId }, { userId }) {
 
 const checkoutActions = {
     startCheckout: {
-        access: 'active',
+        access: 'signedIn',
         schema: z.object({
             taskId: idSchema,
             helperId: idSchema,

@@ -1,6 +1,14 @@
 const { findTransition, getEffectiveStatus } = require('../domain/taskStates');
-const { getRef } = require('../runtime/database');
+const { getAccountRef, getRef } = require('../runtime/database');
 const { getNow } = require('../runtime/time');
+
+async function canWorkWith(transaction, userId, otherId) {
+    const [{ deleted, suspended }, { blockedIds }] = await Promise.all([
+        transaction.get(getRef('users', userId)),
+        transaction.get(getAccountRef(userId)),
+    ]);
+    return !deleted && !suspended && !blockedIds.includes(otherId);
+}
 
 /**
  * Returns the reason why an order on `terms` cannot buy anything now, or null. It is checked
@@ -22,12 +30,12 @@ async function findTermsConflict(transaction, task, terms) {
     if (task.revision !== terms.taskRevision) {
         return 'taskChanged';
     }
-    const [offer, ...parties] = await Promise.all([
+    const [offer, isHelperAvailable, isPosterAvailable] = await Promise.all([
         transaction.get(getRef('offers', terms.offerId)),
-        transaction.get(getRef('users', terms.helperId)),
-        transaction.get(getRef('users', task.posterId)),
+        canWorkWith(transaction, terms.helperId, task.posterId),
+        canWorkWith(transaction, task.posterId, terms.helperId),
     ]);
-    if (offer?.status !== 'pending' || parties.some((user) => user.deleted || user.suspended)) {
+    if (offer?.status !== 'pending' || !isHelperAvailable || !isPosterAvailable) {
         return 'offerUnavailable';
     }
     return offer.amountPaise === terms.amountPaise ? null : 'offerChanged';

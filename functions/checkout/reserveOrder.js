@@ -75,10 +75,12 @@ async function reserveOrder(
             return { payment: heldPayment, account };
         }
     }
+    const totals = getCheckoutTotals(amountPaise, useCredit, task.agreedPaise);
     const terms = {
-        ...getCheckoutTotals(amountPaise, useCredit, task.agreedPaise),
+        ...totals,
         extraId,
-        creditsUsed: useCredit ? 1 : 0,
+        // An extra has no fee to waive while the new total stays within the minimum fee.
+        creditsUsed: totals.waivedPaise > 0 ? 1 : 0,
         helperId,
         offerId: getCompositeId(taskId, helperId),
         taskRevision: task.revision,
@@ -96,7 +98,7 @@ async function reserveOrder(
         }
         updatePayment(transaction, liveOrder, { isLive: false });
     }
-    if (useCredit) {
+    if (terms.creditsUsed > 0) {
         assertCreditAvailable(
             account,
             liveOrders.filter((order) => order !== liveOrder),

@@ -78,7 +78,9 @@ async function replaceAbsentHelper(transaction, task) {
     if (task.dueAt > getNow()) {
         throw new RequestError('noShowTooEarly');
     }
-    return { repostId: await repostTask(transaction, task) };
+    // A suspended poster gets the refund, but may not post.
+    const { suspended } = await transaction.get(getRef('users', task.posterId));
+    return { repostId: suspended ? null : await repostTask(transaction, task) };
 }
 
 function addStatement(transaction, task, { role }) {

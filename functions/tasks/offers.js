@@ -1,3 +1,4 @@
+const { releaseUploads } = require('../media/uploads');
 const { addNotice, getNoticeRef } = require('../notices/notices');
 const { getCollection, getRef, runTransaction } = require('../runtime/database');
 const { countDirectWrite } = require('../runtime/mutes');
@@ -60,7 +61,11 @@ async function refreshOffer(transaction, offerId) {
 }
 
 /** Handles a write to an offer. It uses the current state, so repeats and reordering are safe. */
-async function handleOfferWritten({ params }) {
+async function handleOfferWritten({ params, data: { before, after } }) {
+    const previousVoiceUrl = before.get('voiceUrl');
+    if (previousVoiceUrl && previousVoiceUrl !== after.get('voiceUrl')) {
+        await runTransaction((transaction) => releaseUploads(transaction, [previousVoiceUrl]));
+    }
     const pendingOffer = await runTransaction((transaction) =>
         refreshOffer(transaction, params.offerId),
     );

@@ -9,7 +9,7 @@ const {
     listRecords,
     runTransaction,
 } = require('../runtime/database');
-const { getNow } = require('../runtime/time');
+const { addMs, getNow } = require('../runtime/time');
 const { listTaskAlertKeys } = require('./alertSubscriptions');
 
 const MAX_ALERTS_PER_TASK = 50;
@@ -49,32 +49,33 @@ async function selectSubscribers(task, excludedIds) {
 }
 
 /** Returns the helper of a completed source task, and otherwise its bidders who were not hired. */
-async function listEarlierHelperIds(sourceTaskId) {
-    const sourceTask = await getRecord(getRef('tasks', sourceTaskId));
+async function listEarlierHelperIds(sourceTask) {
     if (sourceTask.status === 'completed') {
         return [sourceTask.helperId];
     }
     const offers = await listRecords(
         getCollection('offers')
-            .where('taskId', '==', sourceTaskId)
+            .where('taskId', '==', sourceTask.id)
             .where('status', '==', 'declined')
             .limit(MAX_INVITATIONS_PER_TASK),
     );
     return offers.map((offer) => offer.helperId);
 }
 
-async function selectInvitees(task, excludedIds) {
-    const helperIds = task.sourceTaskId ? await listEarlierHelperIds(task.sourceTaskId) : [];
-    const accounts = await Promise.all(
-        helperIds.map((helperId) => getRecord(getAccountRef(helperId))),
+async function canInvite(helperId, posterId) {
+    const [{ deleted, suspended }, { blockedIds }] = await Promise.all([
+        getRecord(getRef('users', helperId)),
+        getRecord(getAccountRef(helperId)),
+    ]);
+    return !deleted && !suspended && !blockedIds.includes(posterId);
+}
+
+async function selectInvitees(sourceTask, excludedIds) {
+    const helperIds = await listEarlierHelperIds(sourceTask);
+    const eligibility = await Promise.all(
+        helperIds.map((helperId) => canInvite(helperId, sourceTask.posterId)),
     );
-    // A deleted account has no phone number.
-    return helperIds.filter(
-        (helperId, index) =>
-            accounts[index].phone &&
-            !accounts[index].blockedIds.includes(task.posterId) &&
-            !excludedIds.includes(helperId),
-    );
+    return helperIds.filter((id, index) => eligibility[index] && !excludedIds.includes(id));
 }
 
 /** Alerts the matching helpers of a new task, once, and records how many were told. */
@@ -85,11 +86,14 @@ async function handleTaskCreated({ params: { taskId } }) {
         return;
     }
     const { blockedIds } = await getRecord(getAccountRef(task.posterId));
-    const inviteeIds = await selectInvitees(task, blockedIds);
+    const sourceTask = task.sourceTaskId && (await getRecord(getRef('tasks', task.sourceTaskId)));
+    const inviteeIds = sourceTask ? await selectInvitees(sourceTask, blockedIds) : [];
+    const absentHelperIds = sourceTask?.repostId === taskId ? [sourceTask.helperId] : [];
     const { selectedIds, examinedIds } = await selectSubscribers(task, [
         task.posterId,
         ...blockedIds,
         ...inviteeIds,
+        ...absentHelperIds,
     ]);
 
     await runTransaction(async (transaction) => {
@@ -108,10 +112,12 @@ async function handleTaskCreated({ params: { taskId } }) {
         );
         transaction.update(taskRef, { alertedCount: inviteeIds.length + selectedIds.length });
     });
-    // Moves them to the back of the queue. An update fails if the user has just unsubscribed.
+    // Moves them to the back of the queue in the same order, because a tie is broken by user id.
+    // An update fails if the user has just unsubscribed.
+    const now = getNow();
     await Promise.allSettled(
-        examinedIds.map((userId) =>
-            getRef('alertSubscriptions', userId).update({ queuedAt: getNow() }),
+        examinedIds.map((userId, index) =>
+            getRef('alertSubscriptions', userId).update({ queuedAt: addMs(now, index) }),
         ),
     );
 }

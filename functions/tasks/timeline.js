@@ -6,8 +6,8 @@ function getTimelineEntryRef(taskId, requestId) {
     return getRef('tasks', taskId, 'events', requestId);
 }
 
-function listMediaUrls(details) {
-    return details.imageUrls ?? [];
+function listMediaUrls({ imageUrls = [], files = [] }) {
+    return [...imageUrls, ...files.map(({ url }) => url)];
 }
 
 /** The entry's id is the request's id, which is how a repeated request is recognised. */
@@ -15,7 +15,8 @@ function addTimelineEntry(transaction, taskId, { event, role, requestId, details
     transaction.set(getTimelineEntryRef(taskId, requestId ?? createRandomId()), {
         event,
         role,
-        details,
+        // The helper reads the timeline, and the details of 'start' are the start code.
+        details: event === 'start' ? {} : details,
         mediaUrls: listMediaUrls(details),
         createdAt: getNow(),
     });

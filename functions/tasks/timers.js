@@ -9,7 +9,7 @@ function listTimers(task) {
             return [{ event: 'expire', at: task.deadline }];
         case 'assigned':
             return [
-                ...(task.isTimeAgreed
+                ...(task.isTimeAgreed && !task.startedAt
                     ? [{ event: 'remindUpcoming', at: addMs(task.dueAt, -2 * HOUR_MS) }]
                     : []),
                 { event: 'remindOverdue', at: addMs(task.dueAt, DAY_MS) },
