@@ -25,6 +25,7 @@ async function markAccountDeleted(transaction, userId) {
     }
     const { phone } = await transaction.get(getAccountRef(userId));
     transaction.update(getRef('users', userId), { ...BLANK_PROFILE, deleted: true });
+    transaction.delete(getRef('alertSubscriptions', userId));
     transaction.set(getPhoneHashRef(phone), { userId: null });
     transaction.set(getRef('deletions', userId), { resumeAt: addMs(getNow(), RESUME_DELAY_MS) });
 }

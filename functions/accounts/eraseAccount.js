@@ -83,6 +83,10 @@ async function eraseAccount(userId) {
     await forEachRecord(getCollection('tasks').where('helperId', '==', userId), (task) =>
         getContactRef(task.id).update({ helperPhone: null }),
     );
+    // The title of a report or appeal is the name of its target.
+    await forEachRecord(getCollection('supportCases').where('targetId', '==', userId), ({ id }) =>
+        getRef('supportCases', id).update({ title: '' }),
+    );
     if (phone) {
         await escalateUnpaidTransfers(userId, phone);
     }

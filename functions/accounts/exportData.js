@@ -14,6 +14,8 @@ function getExportQueries(userId) {
     return {
         account: getCollection('users', userId, 'private'),
         notices: getCollection('users', userId, 'notices'),
+        pushTokens: getCollection('users', userId, 'pushTokens'),
+        readMarkers: getCollection('users', userId, 'readMarkers'),
         offers: getCollection('offers').where('helperId', '==', userId),
         threads: getCollection('threads').where('members', 'array-contains', userId),
         messagesSent: getCollectionGroup('messages').where('senderId', '==', userId),

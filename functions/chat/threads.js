@@ -5,9 +5,10 @@ const { countDirectWrite } = require('../runtime/mutes');
 const MAX_UNREAD_COUNT = 99;
 
 /** Returns what `readerId` has not read of the messages that `senderId` sent in a thread. */
-async function getReadState(transaction, threadId, readerId, senderId) {
+async function getReadState(transaction, { threadId, earlierThread }, readerId, senderId) {
     const marker = await transaction.get(getRef('users', readerId, 'readMarkers', threadId));
-    const readAt = marker?.readAt ?? new Date(0);
+    // Deleting an account erases its markers, which must not make seen messages unread.
+    const readAt = marker?.readAt ?? new Date(earlierThread?.readTimes[readerId] ?? 0);
     const unreadQuery = getCollection('threads', threadId, 'messages')
         .where('senderId', '==', senderId)
         .where('createdAt', '>', readAt)
@@ -55,8 +56,8 @@ async function refreshThread(transaction, threadId) {
     }
     const { posterId } = task;
     const readStates = await Promise.all([
-        getReadState(transaction, threadId, posterId, helperId),
-        getReadState(transaction, threadId, helperId, posterId),
+        getReadState(transaction, { threadId, earlierThread }, posterId, helperId),
+        getReadState(transaction, { threadId, earlierThread }, helperId, posterId),
     ]);
     const mapByReader = (field) =>
         Object.fromEntries(readStates.map((state) => [state.readerId, state[field]]));

@@ -40,8 +40,8 @@ async function sendPush(userId, notice, devices) {
     );
 }
 
-/** Pushes each written notice at most once. The inbox has it whether or not the push arrives. */
-async function handleNoticeWritten({ params: { userId, noticeId } }) {
+/** Pushes a notice at most once. The inbox has it whether or not the push arrives. */
+async function pushNotice(userId, noticeId) {
     const devices = await listRecords(
         getCollection('users', userId, 'pushTokens')
             .orderBy('updatedAt', 'desc')
@@ -55,6 +55,18 @@ async function handleNoticeWritten({ params: { userId, noticeId } }) {
         await sendPush(userId, notice, devices);
     } catch (error) {
         logger.warn('Push send failed', { userId, noticeId, errorName: error.name });
+    }
+}
+
+async function handleNoticeWritten({ params: { userId, noticeId }, data: { after } }) {
+    if (!after.exists || after.get('isPushed')) {
+        return;
+    }
+    // Checked here, so that a transaction that adds a notice takes no lock on its recipient.
+    if ((await getRecord(getRef('users', userId))).deleted) {
+        await getNoticeRef(userId, noticeId).delete();
+    } else {
+        await pushNotice(userId, noticeId);
     }
 }
 

@@ -17,12 +17,14 @@ function countDirectWrite(name, userId, writtenAt) {
     const counterRef = getRef('rateLimits', `${name}_${userId}`);
     return runTransaction(async (transaction) => {
         const storedTimes = (await transaction.get(counterRef))?.useTimes ?? [];
-        const recentTimes = storedTimes.filter((time) => writtenAt - time < windowMs);
-        const useTimes = [...new Set([...recentTimes, writtenAt.getTime()])];
-        transaction.set(counterRef, { useTimes, deleteAt: addMs(writtenAt, DAY_MS) });
+        const knownTimes = [...new Set([...storedTimes, writtenAt.getTime()])];
+        // The window ends at the newest write, because a trigger can arrive late.
+        const newestWriteAt = new Date(Math.max(...knownTimes));
+        const useTimes = knownTimes.filter((time) => newestWriteAt - time < windowMs);
+        transaction.set(counterRef, { useTimes, deleteAt: addMs(newestWriteAt, DAY_MS) });
         if (useTimes.length > maxCount) {
             transaction.update(getRef('users', userId), {
-                mutedUntil: addMs(writtenAt, MUTE_DURATION_MS),
+                mutedUntil: addMs(newestWriteAt, MUTE_DURATION_MS),
             });
         }
     });

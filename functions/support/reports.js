@@ -24,7 +24,9 @@ async function findEvidence(transaction, { reporterId, targetId, subject, taskId
     }
     if (subject === 'review') {
         const reviewId = getCompositeId(taskId, targetId);
-        return (await transaction.get(getRef('reviews', reviewId))) && { reviewId };
+        const review = await transaction.get(getRef('reviews', reviewId));
+        // The reviewed user is a party too, so that no agent hides a review of themselves.
+        return review && { reviewId, partyIds: [...new Set([reporterId, targetId, review.toId])] };
     }
     const helperId = task.posterId === reporterId ? targetId : reporterId;
     return [reporterId, targetId].includes(task.posterId)
@@ -47,9 +49,9 @@ function submitReport({ targetId, subject, taskId, reason, text }, { userId: rep
         }
         transaction.set(getRef('reports', reportId), { ...report, createdAt: getNow() });
         await openCase(transaction, 'report', reportId, {
-            ...evidence,
             title: target.name,
             partyIds: [reporterId, targetId],
+            ...evidence,
             targetId,
             subject,
             reason,

@@ -48,6 +48,9 @@ function warnUser(transaction, { targetId }, text) {
 
 async function hideContent(transaction, { targetId, subject, taskId, reviewId }, text) {
     if (subject === 'review') {
+        if ((await transaction.get(getRef('reviews', reviewId))).isHidden) {
+            throw new RequestError('nothingToHide');
+        }
         await setReviewHidden(transaction, reviewId, true);
         createSanction(transaction, targetId, { action: 'hide', text, hiddenReviewId: reviewId });
         return;
@@ -85,22 +88,40 @@ function upholdSanction(transaction, appealCase, text) {
     answerAppeal(transaction, appealCase, 'upheld', text);
 }
 
-async function liftSanction(transaction, appealCase, text) {
-    const { targetId, subjectId: sanctionId } = appealCase;
-    const [sanction, user, account] = await Promise.all([
-        transaction.get(getSanctionRef(targetId, sanctionId)),
-        transaction.get(getRef('users', targetId)),
-        transaction.get(getAccountRef(targetId)),
-    ]);
-    for (const taskId of user.deleted ? [] : sanction.hiddenTaskIds) {
+async function findOtherSuspension(transaction, userId, sanctionId) {
+    const suspensions = await transaction.list(
+        getCollection('users', userId, 'sanctions').where('action', '==', 'suspend'),
+    );
+    return suspensions.find(({ id, status }) => id !== sanctionId && status !== 'lifted');
+}
+
+async function restoreTasks(transaction, taskIds) {
+    for (const taskId of taskIds) {
         const task = await transaction.get(getRef('tasks', taskId));
         await applyTaskEvent(transaction, task, { event: 'restore', role: 'support' });
+    }
+}
+
+async function liftSanction(transaction, appealCase, text) {
+    const { targetId, subjectId: sanctionId } = appealCase;
+    const [sanction, user, otherSuspension] = await Promise.all([
+        transaction.get(getSanctionRef(targetId, sanctionId)),
+        transaction.get(getRef('users', targetId)),
+        findOtherSuspension(transaction, targetId, sanctionId),
+    ]);
+    if (otherSuspension) {
+        // A suspended user has no open task, so these return when that suspension is lifted.
+        transaction.update(getSanctionRef(targetId, otherSuspension.id), {
+            hiddenTaskIds: [...otherSuspension.hiddenTaskIds, ...sanction.hiddenTaskIds],
+        });
+    } else if (!user.deleted) {
+        await restoreTasks(transaction, sanction.hiddenTaskIds);
     }
     if (sanction.hiddenReviewId) {
         await setReviewHidden(transaction, sanction.hiddenReviewId, false);
     }
-    if (account.suspensionId === sanctionId) {
-        setSuspension(transaction, targetId, null);
+    if (sanction.action === 'suspend') {
+        setSuspension(transaction, targetId, otherSuspension?.id ?? null);
     }
     answerAppeal(transaction, appealCase, 'lifted', text);
 }
