@@ -41,8 +41,9 @@ service cloud.firestore {
         // listener that opens before the first message.
         function isThreadMember(threadId) {
             let ids = threadId.split('_');
-            return threadId == ids[0] + '_' + ids[1]
-                && (isUser(ids[1]) || isUser(getData('tasks', ids[0]).posterId));
+            return isSignedIn()
+                && threadId == ids[0] + '_' + ids[1]
+                && request.auth.uid in [ids[1], getData('tasks', ids[0]).posterId];
         }
 
         function isPaged() {
@@ -53,12 +54,23 @@ service cloud.firestore {
             return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
         }
 
+        // size() counts an emoji as two UTF-16 code units, and the app's schemas count it as one.
+        function countCodePoints(text) {
+            return text.replace('.', 'x').size();
+        }
+
         function isText(value, minLength, maxLength) {
-            return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+            return value is string
+                && countCodePoints(value.trim()) >= minLength
+                && countCodePoints(value) <= maxLength;
         }
 
         function isInRange(value, min, max) {
             return value is number && value >= min && value <= max;
+        }
+
+        function isIntInRange(value, min, max) {
+            return value is int && isInRange(value, min, max);
         }
 
         function isOwnUpload(url, extensions) {
@@ -73,7 +85,7 @@ service cloud.firestore {
 
         function hasValidVoiceNote(data) {
             return (data.voiceUrl == null && data.voiceSecs == null)
-                || (isOwnUpload(data.voiceUrl, ['m4a', 'webm']) && isInRange(data.voiceSecs, 1, 120));
+                || (isOwnUpload(data.voiceUrl, ['m4a', 'webm']) && isIntInRange(data.voiceSecs, 1, 120));
         }
 
         match /users/{userId} {
@@ -101,8 +113,8 @@ service cloud.firestore {
                         && alerts.includesOnline is bool
                         && alerts.hasQuietHours is bool
                         && alerts.radiusKm in [2, 5, 10, 25]
-                        && isInRange(alerts.quietFromHour, 0, 23)
-                        && isInRange(alerts.quietToHour, 0, 23);
+                        && isIntInRange(alerts.quietFromHour, 0, 23)
+                        && isIntInRange(alerts.quietToHour, 0, 23);
                 }
 
                 function isValidHome(account) {
@@ -213,8 +225,7 @@ service cloud.firestore {
                     && offer.taskRevision == task.revision
                     && offer.posterId == task.posterId
                     && offer.helperId != task.posterId
-                    && offer.amountPaise is int
-                    && isInRange(offer.amountPaise, 5000, 10000000)
+                    && isIntInRange(offer.amountPaise, 5000, 10000000)
                     && (task.negotiable || offer.amountPaise == task.budgetPaise)
                     && isText(offer.message, 0, 300)
                     && hasValidVoiceNote(offer)
@@ -266,9 +277,8 @@ service cloud.firestore {
                         && (message.imageUrl == null || isOwnUpload(message.imageUrl, ['jpg']))
                         && hasValidVoiceNote(message)
                         && (message.phraseKey == null || message.phraseKey.matches('[A-Za-z]{1,40}'))
-                        && (message.phraseValue == null
-                            || (message.phraseValue is int && isInRange(message.phraseValue, 1, 9999999999999)))
-                        && [message.text, message.imageUrl, message.voiceUrl, message.phraseKey] != ['', null, null, null];
+                        && (message.phraseValue == null || isIntInRange(message.phraseValue, 1, 9999999999999))
+                        && [message.text.trim(), message.imageUrl, message.voiceUrl, message.phraseKey] != ['', null, null, null];
                 }
 
                 allow get: if isThreadMember(threadId);

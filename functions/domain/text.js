@@ -33,7 +33,7 @@ function createLineSchema({ minLength = 0, maxLength, tooShort, tooLong }) {
         .overwrite((text) => text.replace(/\s+/g, ' ').trim())
         .max(maxLength, tooLong)
         .refine(
-            (text) => text.replace(INVISIBLE_CHARACTERS, '').trim().length >= minLength,
+            (text) => Array.from(text.replace(INVISIBLE_CHARACTERS, '').trim()).length >= minLength,
             tooShort,
         );
 }
