@@ -8,7 +8,9 @@ const { getAccountRef, getRecord } = require('../../functions/runtime/database')
 const {
     listCheckouts,
     listOpenCases,
+    listOverdueTasks,
     listPendingOffers,
+    listTasksWithExtra,
     listUsers,
     selectTasks,
 } = require('./targets');
@@ -58,7 +60,11 @@ async function savePayoutDetails({ driver, random }, user) {
 
 function makeOffer(world, task) {
     const helper = world.random.drawItem(world.users.filter(({ id }) => id !== task.posterId));
-    return world.driver.makeOffer(helper, task.id, { amountPaise: drawAmount(world) });
+    // An agreed time this near passes in most clock jumps, which allows a no-show.
+    const availableAt = world.random.drawBoolean(0.5)
+        ? new Date(world.clock.now() + 10 * MINUTE_MS)
+        : null;
+    return world.driver.makeOffer(helper, task.id, { amountPaise: drawAmount(world), availableAt });
 }
 
 async function postTaskWithOffer(world, poster) {
@@ -92,13 +98,14 @@ async function submitAttempt(world, checkout) {
     }
 }
 
-async function acceptOffer(world, { posterId, taskId, helperId, amountPaise }) {
+async function runCheckout(world, { posterId, taskId, helperId, extraId, amountPaise }) {
     const poster = { id: posterId };
     const { credits } = await getRecord(getAccountRef(posterId));
     const useCredit = world.random.drawBoolean(credits > 0 ? 0.8 : 0.05);
     const response = await world.driver.callAction(poster, 'startCheckout', {
         taskId,
         helperId,
+        extraId,
         amountPaise,
         useCredit,
     });
@@ -111,6 +118,15 @@ async function acceptOffer(world, { posterId, taskId, helperId, amountPaise }) {
     if (world.random.drawBoolean(0.8)) {
         await submitAttempt(world, checkout);
     }
+}
+
+function requestExtra(world, { id: taskId, helperId }) {
+    const details = { amountPaise: drawAmount(world), text: 'A new valve' };
+    return world.driver.sendEvent({ id: helperId }, taskId, 'requestExtra', details);
+}
+
+function payExtra(world, task) {
+    return runCheckout(world, { ...task, taskId: task.id, amountPaise: task.extraPaise });
 }
 
 /** Creates the `run` of a task event that one of `roles` sends. */
@@ -153,9 +169,14 @@ const ACTIONS = [
     { name: 'makeOffer',         weight: 3,  listTargets: selectTasks('open'),         run: makeOffer },
     { name: 'editTask',          weight: 1,  listTargets: selectTasks('open'),         run: editTask },
     { name: 'withdrawOffer',     weight: 1,  listTargets: listPendingOffers,           run: withdrawOffer },
-    { name: 'acceptOffer',       weight: 24, listTargets: listPendingOffers,           run: acceptOffer },
+    { name: 'acceptOffer',       weight: 24, listTargets: listPendingOffers,           run: runCheckout },
     { name: 'submitAttempt',     weight: 5,  listTargets: listCheckouts,               run: submitAttempt },
     { name: 'checkPayment',      weight: 3,  listTargets: listCheckouts,               run: checkPayment },
+    { name: 'requestExtra',      weight: 12, listTargets: selectTasks('assigned'),     run: requestExtra },
+    { name: 'payExtra',          weight: 24, listTargets: listTasksWithExtra,          run: payExtra },
+    { name: 'declineExtra',      weight: 4,  listTargets: listTasksWithExtra,          run: createEventSender('declineExtra', ['poster', 'helper']) },
+    { name: 'reportNoShow',      weight: 16, listTargets: listOverdueTasks,            run: createEventSender('reportNoShow', ['poster']) },
+    { name: 'requestChanges',    weight: 7,  listTargets: selectTasks('done_pending'), run: createEventSender('requestChanges', ['poster'], STATEMENT) },
     { name: 'markDone',          weight: 16, listTargets: selectTasks('assigned'),     run: createEventSender('markDone', ['helper']) },
     { name: 'confirm',           weight: 10, listTargets: selectTasks('done_pending'), run: createEventSender('confirm', ['poster']) },
     { name: 'withdraw',          weight: 2,  listTargets: selectTasks('assigned'),     run: createEventSender('withdraw', ['helper']) },

@@ -17,6 +17,10 @@ function sumField(records, field = 'amountPaise') {
     return sumValues(records.map((record) => record[field]));
 }
 
+function listKeptPayments(payments, fields) {
+    return filterBy(payments, fields).filter(({ status }) => ['paid', 'released'].includes(status));
+}
+
 function findDisbursement({ disbursements }, { reference }) {
     return disbursements.find((disbursement) => disbursement.reference === reference);
 }
@@ -49,11 +53,7 @@ function assertMoneyConserved(snapshot) {
                 (transfer) => !sent.includes(transfer) && !findDisbursement(snapshot, transfer),
             ),
         ),
-        fees: sumValues(
-            filterBy(payments, { status: 'released', creditsUsed: 0 }).map(({ amountPaise }) =>
-                feeFor(amountPaise),
-            ),
-        ),
+        fees: sumField(filterBy(payments, { status: 'released' }), 'feePaise'),
     };
     const collected = sumField(captures) - sumField(listUnreportedCaptures(snapshot));
     assert.ok(
@@ -78,17 +78,51 @@ function assertNothingSentTwice(snapshot) {
 }
 
 function assertPaymentsMatchTasks({ tasks, payments }) {
-    for (const { id: taskId, status } of tasks) {
-        const countPayments = (paymentStatus) =>
-            filterBy(payments, { taskId, status: paymentStatus }).length;
+    for (const { id: taskId, status, agreedPaise } of tasks) {
+        const summarisePayments = (paymentStatus) => {
+            const matches = filterBy(payments, { taskId, status: paymentStatus });
+            return {
+                jobPaymentCount: filterBy(matches, { extraId: null }).length,
+                amountPaise: sumField(matches),
+            };
+        };
+        const getExpectedSummary = (hasMoney) => ({
+            jobPaymentCount: Number(hasMoney),
+            amountPaise: hasMoney ? agreedPaise : 0,
+        });
         assert.deepEqual(
-            { status, heldCount: countPayments('paid'), releasedCount: countPayments('released') },
+            { status, held: summarisePayments('paid'), released: summarisePayments('released') },
             {
                 status,
-                heldCount: Number(ACTIVE_STATUSES.includes(status)),
-                releasedCount: Number(status === 'completed'),
+                held: getExpectedSummary(ACTIVE_STATUSES.includes(status)),
+                released: getExpectedSummary(status === 'completed'),
             },
         );
+    }
+}
+
+function assertFeesMatchTotals({ tasks, payments }) {
+    for (const { id: taskId, agreedPaise } of tasks) {
+        const keptPayments = listKeptPayments(payments, { taskId });
+        const feePaise = sumField(keptPayments, 'feePaise') + sumField(keptPayments, 'waivedPaise');
+        const expectedPaise = keptPayments.length > 0 ? feeFor(agreedPaise) : 0;
+        assert.ok(
+            feePaise === expectedPaise,
+            `Task ${taskId} has fees and waivers of ${feePaise}, expected ${expectedPaise}`,
+        );
+    }
+    for (const { id, creditsUsed, feePaise, waivedPaise } of payments) {
+        assert.ok(
+            creditsUsed > 0 ? waivedPaise > 0 && feePaise === 0 : waivedPaise === 0,
+            `Payment ${id} has ${JSON.stringify({ creditsUsed, feePaise, waivedPaise })}`,
+        );
+    }
+}
+
+function assertExtrasPaidOnce({ payments }) {
+    for (const { extraId } of payments.filter((payment) => payment.extraId)) {
+        const paymentCount = listKeptPayments(payments, { extraId }).length;
+        assert.ok(paymentCount <= 1, `Extra ${extraId} has ${paymentCount} kept payments`);
     }
 }
 
@@ -98,10 +132,7 @@ function assertCreditsMatchEntries({ accounts, creditEntries, payments, referral
         const earned =
             REFERRAL_REWARD_CREDITS *
             filterBy(referrals, { referrerId: userId, status: 'rewarded' }).length;
-        const keptPayments = filterBy(payments, { posterId: userId }).filter(({ status }) =>
-            ['paid', 'released'].includes(status),
-        );
-        const spent = sumField(keptPayments, 'creditsUsed');
+        const spent = sumField(listKeptPayments(payments, { posterId: userId }), 'creditsUsed');
         assert.ok(
             credits >= 0 && credits === entrySum && credits === earned - spent,
             `User ${userId} has ${JSON.stringify({ credits, entrySum, earned, spent })}`,
@@ -152,6 +183,8 @@ function assertInvariants(snapshot) {
     assertNothingSentTwice(snapshot);
     assertMoneyConserved(snapshot);
     assertPaymentsMatchTasks(snapshot);
+    assertFeesMatchTotals(snapshot);
+    assertExtrasPaidOnce(snapshot);
     assertCreditsMatchEntries(snapshot);
     assertReferralsMatchTasks(snapshot);
     assertEarningsMatchTransfers(snapshot);

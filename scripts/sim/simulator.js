@@ -49,8 +49,10 @@ function listResultLabels({
 }) {
     return [
         ...tasks.map(({ status }) => `task ${status}`),
-        ...payments.map(({ status, refundReason = '' }) =>
-            `payment ${status} ${refundReason}`.trim(),
+        ...tasks.filter(({ repostId }) => repostId).map(() => 'task reposted'),
+        ...tasks.filter(({ deliveryCount }) => deliveryCount > 1).map(() => 'task redelivered'),
+        ...payments.map(({ extraId, status, refundReason = '' }) =>
+            `${extraId ? 'extra' : 'payment'} ${status} ${refundReason}`.trim(),
         ),
         ...transfers.map(({ status }) => `transfer ${status}`),
         ...disbursements.map(({ kind }) => `processor ${kind}`),

@@ -14,6 +14,16 @@ function selectTasks(...statuses) {
     return () => listByStatus('tasks', statuses);
 }
 
+async function listTasksWithExtra() {
+    const tasks = await listByStatus('tasks', ['assigned', 'done_pending']);
+    return tasks.filter(({ extraId }) => extraId);
+}
+
+async function listOverdueTasks({ clock }) {
+    const nowMs = clock.now();
+    return (await listByStatus('tasks', ['assigned'])).filter(({ dueAt }) => dueAt <= nowMs);
+}
+
 function listPendingOffers() {
     return listByStatus('offers', ['pending']);
 }
@@ -31,4 +41,12 @@ function listCheckouts({ checkouts, clock }) {
     return checkouts.filter(({ openedAtMs }) => clock.now() - openedAtMs < SHEET_LIFETIME_MS);
 }
 
-module.exports = { listCheckouts, listOpenCases, listPendingOffers, listUsers, selectTasks };
+module.exports = {
+    listCheckouts,
+    listOpenCases,
+    listOverdueTasks,
+    listPendingOffers,
+    listTasksWithExtra,
+    listUsers,
+    selectTasks,
+};
