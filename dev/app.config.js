@@ -6,8 +6,14 @@ const config = JSON.parse(JSON.stringify(rootConfig), (key, value) =>
     typeof value === 'string' && value.startsWith('./') ? path.join(__dirname, '..', value) : value,
 );
 
+// Expo joins a locale's path to the project even if it is absolute, so the texts are inlined.
+const locales = Object.fromEntries(
+    Object.entries(config.locales).map(([language, filePath]) => [language, require(filePath)]),
+);
+
 module.exports = {
     ...config,
+    locales,
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },
 };
