@@ -28,15 +28,19 @@ export async function fetchHasMicrophoneAccess() {
 }
 
 export async function startRecording(recorder) {
-    if (!(await requestRecordingPermissionsAsync()).granted) {
+    // On Android a request can pause the activity even when granted, which cancels the hold.
+    const isGranted =
+        (await fetchHasMicrophoneAccess()) || (await requestRecordingPermissionsAsync()).granted;
+    if (!isGranted) {
         throw new RequestError('microphoneDenied');
     }
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    // Without the options, iOS records over the previous note's file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
 }
 
-// While recording is allowed, iOS plays through the earpiece.
+// While recording is allowed, iOS plays to a Bluetooth headset at call quality.
 export function enablePlayback() {
     return setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
 }

@@ -1,37 +1,15 @@
-import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useRef } from 'react';
-import { enablePlayback } from '../helpers/audio';
+import { useEffect, useId } from 'react';
+import { pauseNote, playNote, unloadNote, usePlayback } from '../stores/playback';
+import useAction from './useAction';
 
-/** Plays `uri`, which is downloaded only on the first tap to save data. */
+/** Plays `uri`, which is downloaded only on a tap to save data. */
 export default function useVoicePlayer(uri) {
-    const player = useAudioPlayer(null, { updateInterval: 200 });
-    const { playing, currentTime, didJustFinish, error } = useAudioPlayerStatus(player);
-    const loadedUriRef = useRef(null);
-
-    useEffect(() => {
-        if (didJustFinish) {
-            player.pause();
-            player.seekTo(0);
-        }
-    }, [player, didJustFinish]);
-
-    async function togglePlayback() {
-        if (playing) {
-            player.pause();
-            return;
-        }
-        await enablePlayback();
-        if (loadedUriRef.current !== uri || error) {
-            loadedUriRef.current = uri;
-            player.replace({ uri });
-        }
-        player.play();
-    }
-
-    return {
-        isPlaying: playing,
-        positionSecs: currentTime,
-        hasFailed: Boolean(error),
-        togglePlayback,
-    };
+    const noteId = useId();
+    const { isPlaying, positionSecs, hasFailed } = usePlayback((playback) =>
+        playback.noteId === noteId ? playback : usePlayback.getInitialState(),
+    );
+    // iOS refuses the audio session during a phone call.
+    const { run, error } = useAction(() => (isPlaying ? pauseNote(noteId) : playNote(noteId, uri)));
+    useEffect(() => () => unloadNote(noteId), [noteId]);
+    return { isPlaying, positionSecs, hasFailed: hasFailed || Boolean(error), togglePlayback: run };
 }

@@ -24,9 +24,11 @@ export default function useVoiceRecorder(onRecorded) {
     const [error, setError] = useState(null);
     // The finger can lift before the recorder has started, so stop() awaits this promise.
     const startPromiseRef = useRef(null);
+    // Android throws if the recorder is prepared again before it has stopped.
+    const isStoppingRef = useRef(false);
 
     async function start() {
-        if (startPromiseRef.current) {
+        if (startPromiseRef.current || isStoppingRef.current) {
             return;
         }
         setError(null);
@@ -48,12 +50,14 @@ export default function useVoiceRecorder(onRecorded) {
             return;
         }
         startPromiseRef.current = null;
+        isStoppingRef.current = true;
         try {
             await startPromise;
             onRecorded(await finishRecording(recorder));
         } catch (stopError) {
             setError(toRequestError(stopError));
         }
+        isStoppingRef.current = false;
         setIsRecording(false);
     }
 

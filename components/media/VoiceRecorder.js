@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { MAX_VOICE_SECS } from '../../functions/domain/media';
@@ -18,7 +17,6 @@ export default function VoiceRecorder({ onRecorded }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const { isRecording, isDenied, secs, level, error, start, stop } = useVoiceRecorder(onRecorded);
-    const [isHeld, setIsHeld] = useState(false);
     const colour = isRecording ? 'danger' : 'primary';
 
     if (isDenied) {
@@ -31,14 +29,11 @@ export default function VoiceRecorder({ onRecorded }) {
                     role="button"
                     aria-label={t('media.holdToRecord')}
                     pressRetentionOffset={HOLD_RETENTION_OFFSET}
-                    onPressIn={() => {
-                        setIsHeld(true);
-                        start();
-                    }}
-                    onPressOut={() => {
-                        setIsHeld(false);
-                        stop();
-                    }}
+                    // Keeps the form's scroll view from taking over the hold.
+                    blockNativeResponder
+                    cancelable={false}
+                    onPressIn={start}
+                    onPressOut={stop}
                     style={[
                         tw`min-h-12 shrink grow basis-40 flex-row items-center gap-2 rounded-3xl px-4 py-1 bg-${colour}Soft`,
                         { userSelect: 'none' },
@@ -62,7 +57,7 @@ export default function VoiceRecorder({ onRecorded }) {
                 <Chip
                     icon={isRecording ? 'stop' : 'record-circle-outline'}
                     label={t(isRecording ? 'media.stopRecording' : 'media.tapToRecord')}
-                    disabled={isHeld}
+
                     onPress={isRecording ? stop : start}
                 />
             </View>
