@@ -1,7 +1,7 @@
 import { RequestError } from '../functions/domain/RequestError';
 import { i18n } from './i18n';
 
-const REASON_BY_FIREBASE_CODE = {
+const REASON_BY_ERROR_CODE = {
     'permission-denied': 'refused',
     unavailable: 'network',
     'auth/network-request-failed': 'network',
@@ -9,6 +9,8 @@ const REASON_BY_FIREBASE_CODE = {
     // The SDK reports both a failed fetch and a server crash as `internal`.
     'functions/internal': 'network',
     'functions/unavailable': 'network',
+    // Before Android 10, expo-image-picker's camera also asks for the storage permission.
+    ERR_USER_REJECTED_PERMISSIONS: 'cameraDenied',
 };
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
@@ -18,7 +20,7 @@ export function toRequestError(error) {
         return error;
     }
     const { reason, ...values } = error.details ?? {};
-    return new RequestError(reason ?? REASON_BY_FIREBASE_CODE[error.code] ?? 'unknown', values);
+    return new RequestError(reason ?? REASON_BY_ERROR_CODE[error.code] ?? 'unknown', values);
 }
 
 function formatWait(waitSecs) {

@@ -1,10 +1,14 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { RequestError } from '../functions/domain/RequestError';
 import { fetchInterruptedPhotos, pickPhotos, preparePhoto } from '../helpers/photos';
+import { usePhotoRequest } from '../stores/photoRequest';
 import useAction from './useAction';
 
 /** Picks up to `freeCount` photos and passes each to `onPhoto` as a prepared attachment. */
 export default function usePhotoPicker(freeCount, onPhoto) {
+    const { name, params } = useRoute();
+    const screenId = [name, ...Object.values(params ?? {}).sort()].join('/');
     // One refused file does not lose the others; the first refusal is reported at the end.
     const importAction = useAction(async (assets) => {
         const errors = assets.length > freeCount ? [new RequestError('tooManyImages')] : [];
@@ -15,18 +19,23 @@ export default function usePhotoPicker(freeCount, onPhoto) {
             throw errors[0];
         }
     });
-    const pickAction = useAction(async (source) =>
-        importAction.run(await pickPhotos(source, freeCount)),
-    );
+    const pickAction = useAction(async (source) => {
+        usePhotoRequest.setState({ screenId });
+        await importAction.run(await pickPhotos(source, freeCount));
+    });
 
-    const restorePhotos = useEffectEvent((assets) => assets.length > 0 && importAction.run(assets));
+    // A chat sends a photo at once, so only the screen that asked for it may restore it.
+    const restoreAction = useAction(async () => importAction.run(await fetchInterruptedPhotos()));
+    const restorePhotos = useEffectEvent(() => restoreAction.run());
     useEffect(() => {
-        fetchInterruptedPhotos().then((assets) => restorePhotos(assets));
-    }, []);
+        if (usePhotoRequest.getState().screenId === screenId) {
+            restorePhotos();
+        }
+    }, [screenId]);
 
     return {
         pick: pickAction.run,
         isPreparing: importAction.isRunning,
-        error: pickAction.error ?? importAction.error,
+        error: pickAction.error ?? importAction.error ?? restoreAction.error,
     };
 }

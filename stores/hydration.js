@@ -5,6 +5,7 @@ import './draft';
 import './jobContacts';
 import './outbox';
 import './pendingLinks';
+import './photoRequest';
 import './savedData';
 import './session';
 import './settings';
