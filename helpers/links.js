@@ -21,9 +21,17 @@ export function parseSharedLink(url) {
     return match ? { kind: match[1], id: match[2] } : null;
 }
 
+export function getLaunchLink() {
+    return Linking.getLinkingURL();
+}
+
+export function clearLaunchLink() {
+    Linking.clearInitialURL();
+}
+
 /** Calls `onUrl` with the link that launched the app, and with each later one. */
 export function listenToLinks(onUrl) {
-    onUrl(Linking.getLinkingURL());
+    onUrl(getLaunchLink());
     const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
     return () => subscription.remove();
 }

@@ -3,20 +3,16 @@ import { useTranslation } from 'react-i18next';
 import TourProvider from '../components/tour/TourProvider';
 import useOutboxSync from '../hooks/useOutboxSync';
 import usePaymentRecovery from '../hooks/usePaymentRecovery';
-import usePushSync from '../hooks/usePushSync';
 import useUnreadMessageCount from '../hooks/useUnreadMessageCount';
 import HomeScreen from '../screens/HomeScreen';
 import TabBar from './TabBar';
-import usePendingTaskLink from './usePendingTaskLink';
 
 const Tabs = createBottomTabNavigator();
 
 export default function MainTabs() {
     const { t } = useTranslation();
     const unreadCount = useUnreadMessageCount();
-    usePendingTaskLink();
     useOutboxSync();
-    usePushSync();
     usePaymentRecovery();
     return (
         <TourProvider>

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -8,12 +9,16 @@ import PendingState from '../components/ui/PendingState';
 import useAppTheme from '../hooks/useAppTheme';
 import useSessionSync from '../hooks/useSessionSync';
 import { getSessionStatus, useSession } from '../stores/session';
+import IncomingLinkHandler from './IncomingLinkHandler';
 import MainTabs from './MainTabs';
 import { createLinkingOptions } from './linking';
 import { STACK_ROUTES } from './routes';
 
-// Phones do this by default. In a browser it keeps hidden screens out of the focus order.
-enableScreens();
+// Keeps hidden screens out of a browser's focus order. On a phone it is the default, and the call
+// would query the legacy UIManager at launch.
+if (Platform.OS === 'web') {
+    enableScreens();
+}
 
 const Stack = createStackNavigator();
 
@@ -99,6 +104,7 @@ export default function RootStack() {
                     </Stack.Group>
                 </Stack.Navigator>
             )}
+            {status === 'ready' && <IncomingLinkHandler />}
         </NavigationContainer>
     );
 }

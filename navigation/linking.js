@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { listLinkPrefixes } from '../helpers/links';
+import { getLaunchLink, listLinkPrefixes } from '../helpers/links';
 import { getSessionStatus, useSession } from '../stores/session';
 import { STACK_ROUTES } from './routes';
 
@@ -13,12 +13,14 @@ function getScreenConfig(path) {
     return { path, parse: Object.fromEntries(parameterNames.map((name) => [name, parseId])) };
 }
 
-export function createLinkingOptions() {
+export function createLinkingOptions(opensLaunchLink) {
     const stackScreens = Object.entries(STACK_ROUTES)
         .filter(([, { path }]) => path)
         .map(([name, { path }]) => [name, getScreenConfig(path)]);
     return {
         prefixes: listLinkPrefixes(),
+        // The default drops the link if a slow phone takes over 150 ms to report it.
+        getInitialURL: getLaunchLink,
         config: {
             // Puts the tabs under a linked screen, so that Back goes Home.
             initialRouteName: 'Tabs',

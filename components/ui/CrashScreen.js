@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { clearLaunchLink } from '../../helpers/links';
 import useAppTheme from '../../hooks/useAppTheme';
 import { clearSavedData } from '../../stores/savedData';
 import EmptyState from './EmptyState';
@@ -8,9 +9,10 @@ export default function CrashScreen({ resetErrorBoundary }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
 
-    // A damaged saved copy would fail the same way on every render.
+    // A damaged saved copy, or the screen of the launch link, would fail the same way again.
     function restartApp() {
         clearSavedData();
+        clearLaunchLink();
         resetErrorBoundary();
     }
 
