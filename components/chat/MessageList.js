@@ -7,41 +7,46 @@ import useTextStyle from '../../hooks/useTextStyle';
 import { useUserId } from '../../stores/session';
 import EmptyState from '../ui/EmptyState';
 import PendingState from '../ui/PendingState';
+import MessageCell from './MessageCell';
 
 /** chat-ui's list in the app's theme. Every message is 'custom', so `renderMessage` draws it. */
 export default function MessageList({ messages, list, renderMessage, footer }) {
     const { t } = useTranslation();
     const { tw, colours } = useAppTheme();
     const dateTextStyle = useTextStyle('caption');
+    const userId = useUserId();
+    const emptyState = (
+        <View style={tw`px-6`}>
+            {list.items ? (
+                <EmptyState
+                    icon="translate"
+                    title={t('chat.startTitle')}
+                    message={t('chat.startMessage')}
+                />
+            ) : (
+                <PendingState error={list.error} onRetry={list.retry} />
+            )}
+        </View>
+    );
     return (
         <Chat
-            user={{ id: useUserId() }}
+            user={{ id: userId }}
             messages={messages.map((message) => ({
                 id: message.id,
                 type: 'custom',
                 author: { id: message.senderId },
                 createdAt: message.createdAt,
-                metadata: message,
+                metadata: { bubble: renderMessage(message), isOwn: message.senderId === userId },
             }))}
-            renderBubble={({ message }) => renderMessage(message.metadata)}
             customBottomComponent={() => footer}
             customDateHeaderText={formatDayAndTime}
-            emptyState={() => (
-                <View style={tw`self-stretch`}>
-                    {list.items ? (
-                        <EmptyState
-                            icon="translate"
-                            title={t('chat.startTitle')}
-                            message={t('chat.startMessage')}
-                        />
-                    ) : (
-                        <PendingState error={list.error} onRetry={list.retry} />
-                    )}
-                </View>
-            )}
-            // chat-ui's own onEndReached ignores a scroll that ends exactly at the top.
             flatListProps={{
                 contentContainerStyle: tw`grow pt-1 ${messages.length === 0 ? 'justify-center' : ''}`,
+                keyboardShouldPersistTaps: 'handled',
+                CellRendererComponent: MessageCell,
+                // chat-ui's `emptyState` flips one axis, but Android inverts the list on both.
+                ListEmptyComponent: emptyState,
+                // chat-ui's own onEndReached ignores a scroll that ends exactly at the top.
                 onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
                     if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) {
                         list.loadMore();
