@@ -11,7 +11,7 @@ export async function shareText(message) {
 export async function shareTextFile({ fileName, mimeType, text }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     await shareAsync(file.uri, { mimeType });
 }
 

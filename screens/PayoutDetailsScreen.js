@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import CodeForm from '../components/forms/CodeForm';
@@ -22,6 +23,10 @@ export default function PayoutDetailsScreen({ navigation }) {
     });
     const { control } = detailsForm;
     const method = useWatch({ control, name: 'method' });
+    // The back button and the back gesture return from the code to the details, as the header does.
+    usePreventRemove(needsCode, ({ data: { action } }) =>
+        codeForm.getIsSaving() ? navigation.dispatch(action) : editDetails(),
+    );
 
     if (needsCode) {
         return (

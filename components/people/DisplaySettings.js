@@ -31,6 +31,8 @@ export default function DisplaySettings() {
             <FieldFrame label={`${t('profile.textSize')} · ${Math.round(textScale * 100)}%`}>
                 <Slider
                     aria-label={t('profile.textSize')}
+                    // The native slider ignores aria-* props.
+                    accessibilityLabel={t('profile.textSize')}
                     aria-valuemin={Math.round(min * 100)}
                     aria-valuemax={Math.round(max * 100)}
                     aria-valuenow={Math.round(textScale * 100)}

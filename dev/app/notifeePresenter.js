@@ -12,7 +12,7 @@ export const notifeePresenter = {
     async show({ collapseKey, title, body, data }) {
         const channelId = await notifee.createChannel({
             id: 'notices',
-            name: title,
+            name: 'Notifications',
             importance: AndroidImportance.HIGH,
         });
         await notifee.displayNotification({
