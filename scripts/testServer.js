@@ -1,4 +1,7 @@
-const { getWorkerProjectId } = require('../__tests__/server/harness/projectIds');
+const {
+    APP_QUERIES_PROJECT_ID,
+    getWorkerProjectId,
+} = require('../__tests__/server/harness/projectIds');
 const { startEmptyEmulators } = require('../dev/launcher/emulators');
 const { runProcess, runScript } = require('../dev/launcher/processes');
 const { maxWorkers } = require('../jest.server.config');
@@ -7,7 +10,8 @@ const { assertIndexesDeclared } = require('./checkIndexes');
 runScript(async () => {
     await startEmptyEmulators('server', ['auth', 'firestore']);
     await runProcess('jest', ['--config', 'jest.server.config.js', ...process.argv.slice(2)]);
-    await assertIndexesDeclared(
-        Array.from({ length: maxWorkers }, (_, index) => getWorkerProjectId(index + 1)),
-    );
+    await assertIndexesDeclared([
+        APP_QUERIES_PROJECT_ID,
+        ...Array.from({ length: maxWorkers }, (_, index) => getWorkerProjectId(index + 1)),
+    ]);
 });

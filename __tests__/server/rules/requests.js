@@ -18,10 +18,15 @@ const requests = {
     set: (path, fields) => (firestore) => setDoc(doc(firestore, path), fields),
     update: (path, fields) => (firestore) => updateDoc(doc(firestore, path), fields),
     delete: (path) => (firestore) => deleteDoc(doc(firestore, path)),
-    /** `filters` maps fields to the values that they equal. A null `maxCount` sets no limit. */
+    /**
+     * `filters` maps each field to the value that it equals, or to `[value]` for an array that
+     * contains it. A null `maxCount` sets no limit.
+     */
     list(path, filters = {}, maxCount = MAX_QUERY_LIMIT) {
         const constraints = Object.entries(filters).map(([field, value]) =>
-            where(field, '==', value),
+            Array.isArray(value)
+                ? where(field, 'array-contains', value[0])
+                : where(field, '==', value),
         );
         if (maxCount !== null) {
             constraints.push(limit(maxCount));

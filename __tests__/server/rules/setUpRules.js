@@ -1,28 +1,50 @@
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { initializeTestEnvironment } = require('@firebase/rules-unit-testing');
-const { doc, setLogLevel, writeBatch } = require('firebase/firestore');
+const { deleteApp, initializeApp } = require('firebase/app');
+const {
+    connectFirestoreEmulator,
+    doc,
+    getFirestore,
+    setLogLevel,
+    writeBatch,
+} = require('firebase/firestore');
 const { LOOPBACK_HOST, PORTS } = require('../../../dev/endpoints');
 const { ROOT_DIRECTORY } = require('../../../dev/launcher/paths');
 const { USER_IDS, createDocuments } = require('./fixtures');
 
 /** Loads firestore.rules into a project of its own. Each test starts from the fixtures. */
-function setUpRules() {
+function setUpRules(projectId = `demo-rules-${process.env.JEST_WORKER_ID}`) {
     const clients = {};
+    const adminClient = getFirestore(initializeApp({ projectId }, 'admin'));
+    // The emulator applies no rules to this token.
+    connectFirestoreEmulator(adminClient, LOOPBACK_HOST, PORTS.firestore, {
+        mockUserToken: 'owner',
+    });
     let environment;
+    let overrides = {};
     // Most tests write nothing, so the fixtures are restored only after one that did.
     let isModified = true;
 
     /** Merges `documents` (fields by path) into the data, bypassing the rules. */
     function mergeDocuments(documents) {
         isModified = true;
-        return environment.withSecurityRulesDisabled((context) => {
-            const firestore = context.firestore();
-            const batch = writeBatch(firestore);
-            for (const [documentPath, fields] of Object.entries(documents)) {
-                batch.set(doc(firestore, documentPath), fields, { merge: true });
-            }
-            return batch.commit();
+        const batch = writeBatch(adminClient);
+        for (const [documentPath, fields] of Object.entries(documents)) {
+            batch.set(doc(adminClient, documentPath), fields, { merge: true });
+        }
+        return batch.commit();
+    }
+
+    /** Merges `documents` into the fixtures of each test in the enclosing describe block. */
+    function overrideFixtures(documents) {
+        beforeAll(() => {
+            overrides = documents;
+            isModified = true;
+        });
+        afterAll(() => {
+            overrides = {};
+            isModified = true;
         });
     }
 
@@ -55,7 +77,7 @@ function setUpRules() {
         setLogLevel('silent');
         const rules = readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8');
         environment = await initializeTestEnvironment({
-            projectId: `demo-rules-${process.env.JEST_WORKER_ID}`,
+            projectId,
             firestore: { rules, host: LOOPBACK_HOST, port: PORTS.firestore },
         });
         clients.signedOut = environment.unauthenticatedContext().firestore();
@@ -69,11 +91,12 @@ function setUpRules() {
         if (isModified) {
             await environment.clearFirestore();
             await mergeDocuments(createDocuments());
+            await mergeDocuments(overrides);
             isModified = false;
         }
     });
-    afterAll(() => environment.cleanup());
-    return { expectAllowedOnlyFor, isAllowed, mergeDocuments };
+    afterAll(() => Promise.all([environment.cleanup(), deleteApp(adminClient.app)]));
+    return { expectAllowedOnlyFor, isAllowed, mergeDocuments, overrideFixtures };
 }
 
 module.exports = { setUpRules };

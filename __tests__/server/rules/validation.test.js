@@ -1,15 +1,22 @@
 const { deleteField, serverTimestamp } = require('firebase/firestore');
+const { RADII_KM } = require('../../../functions/domain/alertSettings');
 const { CATEGORIES } = require('../../../functions/domain/categories');
+const { HOUR_MS } = require('../../../functions/domain/durations');
 const { SERVICE_BOUNDS } = require('../../../functions/domain/geo');
 const { LANGUAGES } = require('../../../functions/domain/languages');
+const { TERMS_VERSION } = require('../../../functions/domain/legal');
+const { MAX_VOICE_SECS } = require('../../../functions/domain/media');
 const { MAX_AMOUNT_PAISE, MIN_AMOUNT_PAISE } = require('../../../functions/domain/money');
 const {
     MAX_OFFER_MESSAGE_LENGTH,
     MAX_PENDING_OFFERS,
 } = require('../../../functions/domain/offerSchema');
 const { MAX_NAME_LENGTH, MIN_NAME_LENGTH } = require('../../../functions/domain/profileSchema');
-const { MAX_AREA_NAME_LENGTH } = require('../../../functions/domain/taskSchema');
-const { createOffer } = require('./fixtures');
+const {
+    MAX_AREA_NAME_LENGTH,
+    MAX_DEADLINE_OFFSET_MS,
+} = require('../../../functions/domain/taskSchema');
+const { createOffer, getUploadUrl } = require('./fixtures');
 const { requests } = require('./requests');
 const { setUpRules } = require('./setUpRules');
 
@@ -53,6 +60,8 @@ describe('users/{userId}', () => {
         ['more skills than categories', { skills: [...CATEGORIES, 'cook'] }],
         ['a rating', { ratingAvg: 5 }],
         ['a work record', { jobsDone: 99 }],
+        ['a late cancellation count', { lateCancellationCount: 0 }],
+        ['the end of a mute', { mutedUntil: new Date(0) }],
         ['a role', { support: true }],
         ['the deleted flag', { deleted: true }],
         ['removing the suspended flag', { suspended: deleteField() }],
@@ -79,11 +88,19 @@ describe('users/{userId}/private/account', () => {
     const { south, north, west, east } = SERVICE_BOUNDS;
     const longestName = createText(MAX_AREA_NAME_LENGTH);
     const longerName = createText(MAX_AREA_NAME_LENGTH + 1);
+    const createUserIds = (count) => Array.from({ length: count }, (_, index) => `user${index}`);
     const canUpdateAccount = (fields) =>
         isAllowed('poster', requests.update('users/poster/private/account', fields));
 
     test.each([
         ...LANGUAGES.map((language) => [`language ${language}`, { language }]),
+        ...RADII_KM.map((radiusKm) => [
+            `a ${radiusKm} km alert radius`,
+            { 'alerts.radiusKm': radiusKm },
+        ]),
+        ['the first and last quiet hours', { 'alerts.quietFromHour': 0, 'alerts.quietToHour': 23 }],
+        ['500 blocks', { blockedIds: createUserIds(500) }],
+        ['the current terms', { termsVersion: TERMS_VERSION, termsAcceptedAt: serverTimestamp() }],
         ['the south-west corner', { homeLat: south, homeLng: west }],
         ['the north-east corner', { homeLat: north, homeLng: east }],
         [
@@ -109,6 +126,24 @@ describe('users/{userId}/private/account', () => {
         ['a longer Hindi name', { 'homeNames.hi': longerName }],
         ['a longer Telugu name', { 'homeNames.te': longerName }],
         ['a name in an unknown language', { 'homeNames.fr': 'Madhapur' }],
+        ['another alert radius', { 'alerts.radiusKm': 3000 }],
+        ['quiet hours from 24', { 'alerts.quietFromHour': 24 }],
+        ['quiet hours to -1', { 'alerts.quietToHour': -1 }],
+        ['a fractional quiet hour', { 'alerts.quietToHour': 6.5 }],
+        ...['isAvailable', 'includesOnline', 'hasQuietHours'].map((name) => [
+            `a string as ${name}`,
+            { [`alerts.${name}`]: 'yes' },
+        ]),
+        ['an unknown alert setting', { 'alerts.isFirst': true }],
+        ['a missing alert setting', { 'alerts.radiusKm': deleteField() }],
+        ['501 blocks', { blockedIds: createUserIds(501) }],
+        ['an oversized blocked id', { blockedIds: ['a'.repeat(40000)] }],
+        ['a string as blockedIds', { blockedIds: 'helper' }],
+        ['a map as blockedIds', { blockedIds: { helper: true } }],
+        ['removing blockedIds', { blockedIds: deleteField() }],
+        ['a backdated consent', { termsVersion: TERMS_VERSION, termsAcceptedAt: new Date(0) }],
+        ['a string as termsVersion', { termsVersion: '1', termsAcceptedAt: serverTimestamp() }],
+        ['a suspension id', { suspensionId: null }],
         ['credits', { credits: 99 }],
         ['a phone number', { phone: '+918123456789' }],
         ['a payee', { payoutAccountId: 'payee1' }],
@@ -122,6 +157,8 @@ describe('users/{userId}/private/account', () => {
 describe('users/{userId}/readMarkers', () => {
     test.each([
         ['an unknown marker', 'other', { readAt: serverTimestamp() }],
+        ['a thread on no task', 'unknown_poster', { readAt: serverTimestamp() }],
+        ['a thread with an empty task id', '_poster', { readAt: serverTimestamp() }],
         ['an extra field', 'notices', { readAt: serverTimestamp(), note: '' }],
         ['a time that is no timestamp', 'notices', { readAt: 1 }],
     ])('refuses %s', async (_, markerId, fields) => {
@@ -129,15 +166,42 @@ describe('users/{userId}/readMarkers', () => {
             await isAllowed('poster', requests.set(`users/poster/readMarkers/${markerId}`, fields)),
         ).toBe(false);
     });
+
+    test("refuses a marker on other users' thread", async () => {
+        const request = requests.set('users/stranger/readMarkers/assigned_helper', {
+            readAt: serverTimestamp(),
+        });
+        expect(await isAllowed('stranger', request)).toBe(false);
+    });
+});
+
+describe('users/{userId}/pushTokens', () => {
+    test.each([
+        ['an empty token', { token: '' }],
+        ['an oversized token', { token: 'a'.repeat(4097) }],
+        ["the client's updatedAt", { updatedAt: new Date(0) }],
+        ['an extra field', { userId: 'helper' }],
+    ])('refuses %s', async (_, fields) => {
+        const request = requests.set('users/poster/pushTokens/hash2', {
+            token: 'token2',
+            updatedAt: serverTimestamp(),
+            ...fields,
+        });
+        expect(await isAllowed('poster', request)).toBe(false);
+    });
 });
 
 describe('creating in offers', () => {
+    const voiceUrl = getUploadUrl('helper', 'm4a');
+    const latestTimeMs = Date.now() + MAX_DEADLINE_OFFSET_MS;
     const canCreateOffer = (fields) =>
         isAllowed('helper', requests.set('offers/open_helper', createOffer('helper', fields)));
 
     test.each([
         ['the lowest amount', { amountPaise: MIN_AMOUNT_PAISE }],
         ['the highest amount', { amountPaise: MAX_AMOUNT_PAISE }],
+        ['the longest voice note', { voiceUrl, voiceSecs: MAX_VOICE_SECS }],
+        ['the latest time', { availableAt: new Date(latestTimeMs) }],
         ['the longest message', { message: createText(MAX_OFFER_MESSAGE_LENGTH) }],
     ])('accepts %s', async (_, fields) => {
         expect(await canCreateOffer(fields)).toBe(true);
@@ -148,6 +212,10 @@ describe('creating in offers', () => {
         ['a higher amount', { amountPaise: MAX_AMOUNT_PAISE + 1 }],
         ['a fraction of a paisa', { amountPaise: 80000.5 }],
         ['a longer message', { message: createText(MAX_OFFER_MESSAGE_LENGTH + 1) }],
+        ['a longer voice note', { voiceUrl, voiceSecs: MAX_VOICE_SECS + 1 }],
+        ["another user's voice note", { voiceUrl: getUploadUrl('poster', 'm4a'), voiceSecs: 7 }],
+        ['a later time', { availableAt: new Date(latestTimeMs + HOUR_MS) }],
+        ['a time that is no timestamp', { availableAt: 1 }],
         ['the accepted status', { status: 'accepted' }],
         ['another poster', { posterId: 'stranger' }],
         ['another revision', { taskRevision: 2 }],
