@@ -41,10 +41,19 @@ describe('deletion', () => {
     });
 
     test('leaves no name, number, address or payout label in any document', async () => {
-        const user = await driver.signUp({ phone: '8123456789', name: 'Lakshmi Devi' });
+        const user = await driver.signUp({
+            phone: '8123456789',
+            name: 'Lakshmi Devi',
+            skills: ['cook'],
+        });
         await driver.savePayoutDetails(user);
         const { helper } = await driver.createCompletedJob({ poster: user, ...ADDRESS });
-        await driver.createCompletedJob({ poster: helper, helper: user });
+        const { offerId: threadId } = await driver.createCompletedJob({
+            poster: helper,
+            helper: user,
+        });
+        await driver.deliverMessage(user, threadId);
+        await driver.submitReport(helper, user);
         await driver.runSchedules();
         await deleteAccount(user);
 
@@ -66,6 +75,36 @@ describe('deletion', () => {
         await deleteAccount(user);
         expect(removeFile.mock.calls.flat()).toEqual(listUploadUrls(url));
         expect((await getDocument('tasks', taskId)).imageUrls).toEqual([]);
+    });
+
+    test('erases push tokens, read markers and notices', async () => {
+        const { poster } = await driver.createOfferedTask();
+        await driver.registerDevice(poster);
+        await driver.saveReadMarker(poster, 'notices');
+        await deleteAccount(poster);
+        for (const collectionId of ['pushTokens', 'readMarkers', 'notices']) {
+            expect(await listDocuments('users', poster.id, collectionId)).toEqual([]);
+        }
+    });
+
+    test("erases an offer's message and voice note", async () => {
+        const { helper, taskId, offerId } = await driver.createOfferedTask();
+        const voiceUrl = await driver.createUpload(helper, 'm4a');
+        await driver.makeOffer(helper, taskId, { message: 'I am Ravi', voiceUrl, voiceSecs: 7 });
+        await deleteAccount(helper);
+        expect(await getDocument('offers', offerId)).toMatchObject({ message: '', voiceUrl: null });
+        expect(await listDocuments('uploads')).toEqual([]);
+    });
+
+    test('leaves no notice of a later message, review, payout or warning', async () => {
+        const { poster, helper, taskId, offerId: threadId } = await driver.createCompletedJob();
+        await deleteAccount(helper);
+        await driver.deliverMessage(poster, threadId);
+        await driver.callAction(poster, 'saveReview', { taskId, stars: 5, comment: '' });
+        await driver.runSchedules();
+        await driver.decideCase(await driver.submitReport(poster, helper), 'warn');
+        await driver.deliverNotices(helper);
+        expect(await listDocuments('users', helper.id, 'notices')).toEqual([]);
     });
 
     test('ends the sign-in', async () => {
@@ -142,6 +181,27 @@ describe('the export', () => {
             account: [{ phone: poster.phone }, { id: 'earnings' }],
             postedTasks: [{ id: taskId, address: { addressText: 'Flat 402' } }],
             payments: [{ id: paymentId, createdAt: expect.stringMatching(/^2027-03-01T/) }],
+        });
+    });
+
+    test("holds the caller's messages, reports, sanctions, blocks and devices", async () => {
+        const { poster, helper, offerId: threadId } = await driver.createOfferedTask();
+        const token = await driver.registerDevice(helper);
+        await driver.deliverMessage(poster, threadId, 'Can you come?');
+        await driver.deliverMessage(helper, threadId, 'Yes');
+        await driver.saveReadMarker(helper, threadId);
+        await driver.blockUser(helper, poster);
+        await driver.submitReport(helper, poster);
+        await driver.decideCase(await driver.submitReport(poster, helper), 'warn');
+        const { json } = await driver.callAction(helper, 'exportData');
+        expect(JSON.parse(json)).toMatchObject({
+            account: [{ blockedIds: [poster.id] }, { id: 'earnings' }],
+            threads: [{ id: threadId }],
+            messagesSent: [{ text: 'Yes' }],
+            readMarkers: [{ id: threadId }],
+            reports: [{ reporterId: helper.id }],
+            sanctions: [{ action: 'warn' }],
+            pushTokens: [{ token }],
         });
     });
 

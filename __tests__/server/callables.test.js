@@ -32,7 +32,7 @@ function createValidInput(action) {
             details: { method: 'upi', holderName: 'Ravi Kumar', upiId: 'ravi@okaxis' },
             code: '123456',
         },
-        saveTask: { taskId: 'task1', task },
+        saveTask: { taskId: 'task1', sourceTaskId: 'task2', task },
         sendEvent: {
             taskId: 'task1',
             requestId: 'request1',
@@ -41,8 +41,22 @@ function createValidInput(action) {
         },
         saveReview: { taskId: 'task1', stars: 5, comment: '' },
         createUpload: { extension: 'jpg' },
-        startCheckout: { taskId: 'task1', helperId: 'user1', amountPaise: 80000, useCredit: false },
+        startCheckout: {
+            taskId: 'task1',
+            helperId: 'user1',
+            extraId: 'extra1',
+            amountPaise: 80000,
+            useCredit: false,
+        },
         checkPayment: { paymentId: 'payment1' },
+        submitReport: {
+            targetId: 'user1',
+            subject: 'task',
+            taskId: 'task1',
+            reason: 'scam',
+            text: '',
+        },
+        submitAppeal: { sanctionId: 'sanction1', text: ISSUE.text },
         listCases: { queue: 'disputes', cursor: 'dispute_task1' },
         getCase: { caseId: 'dispute_task1' },
         decideCase: { caseId: 'dispute_task1', decision: 'refund', text: DECISION_TEXT },
@@ -54,8 +68,10 @@ const OPTIONAL_FIELDS = {
     sendSignInCode: ['inviteCode'],
     verifySignInCode: ['inviteCode'],
     savePayoutDetails: ['code'],
-    saveTask: ['imageUrls', 'voiceNote', 'addressText', 'landmark', 'hi', 'te'],
+    saveTask: ['sourceTaskId', 'imageUrls', 'voiceNote', 'addressText', 'landmark', 'hi', 'te'],
     sendEvent: ['imageUrls'],
+    startCheckout: ['extraId'],
+    submitReport: ['taskId', 'text'],
     listCases: ['cursor'],
 };
 
@@ -135,7 +151,7 @@ describe('access', () => {
         expect(await listActionsRefusedAs(user, 'signedOut')).toEqual(privateActions);
     });
 
-    test('a suspended user can only finish jobs, be paid and leave', async () => {
+    test('a suspended user can only finish jobs, be paid, report, appeal and leave', async () => {
         const user = await driver.createSupportAgent();
         await getRef('users', user.id).update({ suspended: true });
         expect(await listActionsRefusedAs(user, 'invalidInput')).toEqual([
@@ -146,13 +162,18 @@ describe('access', () => {
             'deleteAccount',
             'sendEvent',
             'createUpload',
+            'startCheckout',
             'checkPayment',
+            'submitReport',
+            'submitAppeal',
         ]);
     });
 
-    test('the support actions need the support role', async () => {
+    test('the support actions, except to report and appeal, need the support role', async () => {
         expect(await listActionsRefusedAs(await driver.signUp(), 'notAllowed')).toEqual(
-            Object.keys(CALLABLE_ACTIONS.support),
+            Object.keys(CALLABLE_ACTIONS.support).filter(
+                (action) => !['submitReport', 'submitAppeal'].includes(action),
+            ),
         );
     });
 });
@@ -171,6 +192,7 @@ describe('rate limits', () => {
             (user) =>
                 driver.callAction(user, 'savePayoutDetails', createValidInput('savePayoutDetails')),
         ],
+        ['report', async (user) => driver.submitReport(user, await driver.createUser())],
         ['dataExport', (user) => driver.callAction(user, 'exportData')],
         [
             'review',

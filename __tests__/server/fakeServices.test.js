@@ -2,8 +2,10 @@ const { getFunctionUrl } = require('../../dev/endpoints');
 const { REJECTED_UPI_ID } = require('../../dev/functions/fakePayments');
 const { createWebhookRequest } = require('../../dev/functions/fakeWebhooks');
 const { getCollection, listRecords } = require('../../functions/runtime/database');
+const { createRandomId } = require('../../functions/runtime/randomId');
 const { describeMediaServiceContract } = require('../contracts/mediaServiceContract');
 const { describePaymentServiceContract } = require('../contracts/paymentServiceContract');
+const { describePushServiceContract } = require('../contracts/pushServiceContract');
 const {
     describeMailServiceContract,
     describeSmsServiceContract,
@@ -14,7 +16,7 @@ const { setUpHttpServer } = require('./harness/setUpHttpServer');
 
 const SCENARIO_BY_OUTCOME = { paid: 'pay', failed: 'decline', pending: 'stayPending' };
 const driver = setUpBackend();
-const { mail, media, payments, sms } = driver.services;
+const { mail, media, payments, push, sms } = driver.services;
 
 function createInbox(sender, recipient) {
     return { recipient, getLatestText: async () => (await sender.listSentTo(recipient))[0].text };
@@ -57,6 +59,14 @@ describe('the fake SmsService', () => {
 
 describe('the fake MailService', () => {
     describeMailServiceContract(mail, createInbox(mail, 'support@sameep.example'));
+});
+
+describe('the fake PushService', () => {
+    describePushServiceContract(push, {
+        createToken: createRandomId,
+        revokeToken: (token) => push.revokeToken({ token }),
+        listPushes: (token) => push.takePushes({ token }),
+    });
 });
 
 describe('the fake MediaService', () => {

@@ -1,6 +1,10 @@
 const fc = require('fast-check');
 const { AREAS } = require('../../dev/sample/areas');
 const { DAY_MS } = require('../../functions/domain/durations');
+const { LANGUAGES } = require('../../functions/domain/languages');
+const { LEGAL_PAGES, OPERATOR } = require('../../functions/domain/legal');
+const { SERVER_LOCALES } = require('../../functions/locales');
+const { translate } = require('../../functions/runtime/translate');
 const { dumpDatabase } = require('./harness/records');
 const { setUpBackend } = require('./harness/setUpBackend');
 const { setUpHttpServer } = require('./harness/setUpHttpServer');
@@ -71,6 +75,22 @@ describe('the task page', () => {
         driver.clock.advance(DAY_MS);
         expect((await getPage(`/task/${taskId}`)).status).toBe(404);
     });
+});
+
+describe.each(LEGAL_PAGES)('the %s page', (page) => {
+    test.each(LANGUAGES)(
+        'has its title, sections and grievance contact in %s',
+        async (language) => {
+            const { status, html } = await getPage(`/${page}?lang=${language}`);
+            expect(status).toBe(200);
+            expect(html).toContain(`<h1>${translate(language, `legal:${page}.title`)}</h1>`);
+            expect(html.match(/<h2>[^<]+<\/h2><p>[^<]+<\/p>/g)).toHaveLength(
+                Object.keys(SERVER_LOCALES.en.legal[page].sections).length,
+            );
+            expect(html).toContain(OPERATOR.grievanceEmail);
+            expect(html).not.toContain('{{');
+        },
+    );
 });
 
 test('the invite page shows the code', async () => {

@@ -1,6 +1,7 @@
 const { AREAS } = require('../../dev/sample/areas');
 const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../../functions/domain/durations');
 const { publicPoint } = require('../../functions/domain/geo');
+const { getRef } = require('../../functions/runtime/database');
 const { expectRefusal } = require('./harness/expectRefusal');
 const {
     getContact,
@@ -96,7 +97,11 @@ describe('offers', () => {
     test('a trigger delivered twice counts and notifies once', async () => {
         const { poster, taskId, offerId } = await driver.createOfferedTask();
         const [notice] = await listNotices(poster, 'offerMade');
-        await driver.functions.offerWritten.run({ params: { offerId } });
+        const snapshot = await getRef('offers', offerId).get();
+        await driver.functions.offerWritten.run({
+            params: { offerId },
+            data: { before: snapshot, after: snapshot },
+        });
         expect((await getDocument('tasks', taskId)).offerCount).toBe(1);
         expect(await listNotices(poster, 'offerMade')).toEqual([notice]);
     });

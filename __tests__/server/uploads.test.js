@@ -103,4 +103,13 @@ describe('clean-up', () => {
         }
         expect(listRemovedUrls()).toEqual(listUploadUrls(url));
     });
+
+    test('a voice note is removed when its offer drops it', async () => {
+        const { helper, taskId } = await driver.createOfferedTask();
+        const voiceUrl = await driver.createUpload(helper, 'm4a');
+        await driver.makeOffer(helper, taskId, { voiceUrl, voiceSecs: 7 });
+        await driver.makeOffer(helper, taskId);
+        await driver.runSchedules();
+        expect(listRemovedUrls()).toEqual([voiceUrl]);
+    });
 });

@@ -30,6 +30,10 @@ function getContact(taskId) {
     return getDocument('tasks', taskId, 'private', 'contact');
 }
 
+async function getStartCode(taskId) {
+    return (await getDocument('tasks', taskId, 'private', 'start'))?.code;
+}
+
 function listNotices(user, type) {
     return listRecords(getCollection('users', user.id, 'notices').where('type', '==', type));
 }
@@ -73,6 +77,7 @@ module.exports = {
     getContact,
     getDocument,
     getEarnings,
+    getStartCode,
     getStatus,
     listDocuments,
     listNotices,

@@ -1,9 +1,13 @@
+const { AREAS } = require('../../../dev/sample/areas');
 const { addCreditEntry } = require('../../../functions/ledger/credits');
-const { getRef, runTransaction } = require('../../../functions/runtime/database');
+const { getAccountRef, getRef, runTransaction } = require('../../../functions/runtime/database');
 const { createRandomId } = require('../../../functions/runtime/randomId');
 const { RATE_LIMITS } = require('../../../functions/runtime/rateLimits');
+const { refreshAlertSubscription } = require('../../../functions/tasks/alertSubscriptions');
+const { getStartCode } = require('./records');
 
 const ISSUE = { issueReason: 'other', text: 'The tap still leaks.' };
+const EXTRA = { amountPaise: 35000, text: 'A new valve' };
 const DECISION_TEXT = 'Decided from the photos.';
 
 /** Creates the multi-step fixtures that several test files share. */
@@ -67,6 +71,49 @@ function createScenarios(driver) {
         });
     }
 
+    async function startJob({ helper, taskId }) {
+        return driver.sendEvent(helper, taskId, 'start', { code: await getStartCode(taskId) });
+    }
+
+    async function payExtra({ poster, taskId }, options) {
+        return driver.payOrder(poster, await driver.startExtraCheckout(poster, taskId, options));
+    }
+
+    /** Makes `user` a plumber in Madhapur with the default alert settings. */
+    async function subscribeToAlerts(user) {
+        const { lat: homeLat, lng: homeLng } = AREAS.madhapur;
+        await getRef('users', user.id).update({ skills: ['plumber'] });
+        await getAccountRef(user.id).update({ homeLat, homeLng });
+        await refreshAlertSubscription(user.id);
+    }
+
+    /** Returns the push token of a new device of `user`. */
+    async function registerDevice(user) {
+        const token = createRandomId();
+        const updatedAt = new Date(driver.services.clock.now());
+        await getRef('users', user.id, 'pushTokens', createRandomId()).set({ token, updatedAt });
+        return token;
+    }
+
+    /** Returns the id of the report's case. */
+    async function submitReport(
+        reporter,
+        target,
+        { subject = 'profile', taskId, reason = 'scam' } = {},
+    ) {
+        await driver.callAction(reporter, 'submitReport', {
+            targetId: target.id,
+            subject,
+            taskId,
+            reason,
+        });
+        return ['report', reporter.id, target.id, subject, taskId].filter(Boolean).join('_');
+    }
+
+    async function getCase(caseId) {
+        return driver.callAction(await driver.createSupportAgent(), 'getCase', { caseId });
+    }
+
     async function decideCase(caseId, decision) {
         const agent = await driver.createSupportAgent();
         return driver.callAction(agent, 'decideCase', { caseId, decision, text: DECISION_TEXT });
@@ -98,9 +145,16 @@ function createScenarios(driver) {
         createOfferedTask,
         createUpload,
         decideCase,
+        getCase,
+        grantCredit,
         leaveOneUse,
+        payExtra,
+        registerDevice,
         saveTask,
+        startJob,
+        submitReport,
+        subscribeToAlerts,
     };
 }
 
-module.exports = { DECISION_TEXT, ISSUE, createScenarios };
+module.exports = { DECISION_TEXT, EXTRA, ISSUE, createScenarios };

@@ -1,9 +1,15 @@
-const { getDayKey, getMonthKey, getWeekKey } = require('../../../functions/domain/indiaTime');
+const {
+    getDayKey,
+    getHourOfDay,
+    getMonthKey,
+    getWeekKey,
+} = require('../../../functions/domain/indiaTime');
 
 // The first instant of Monday 1 March 2027 in India.
 const MIDNIGHT_MS = Date.parse('2027-03-01T00:00:00+05:30');
 
 test.each([
+    ['hour', getHourOfDay, 23, 0],
     ['day', getDayKey, '2027-02-28', '2027-03-01'],
     ['week', getWeekKey, '2027-02-22', '2027-03-01'],
     ['month', getMonthKey, '2027-02', '2027-03'],

@@ -1,6 +1,9 @@
 const {
+    MAX_FILE_COUNT,
     MAX_IMAGE_COUNT,
     MAX_VOICE_SECS,
+    MEDIA_FORMATS,
+    filesSchema,
     imageUrlsSchema,
     listUploadUrls,
     parseMediaUrl,
@@ -10,6 +13,11 @@ const {
 const IMAGE_URL = 'https://media.example/user1/upload1.jpg';
 const THUMBNAIL_URL = 'https://media.example/user1/upload1.thumb.jpg';
 const VOICE_URL = 'https://media.example/user1/upload2.m4a';
+const FILE = {
+    url: 'https://media.example/user1/upload3.bin',
+    name: 'logo.svg',
+    byteCount: MEDIA_FORMATS.bin.maxBytes,
+};
 
 test('parseMediaUrl returns the owner, upload and extension', () => {
     expect(parseMediaUrl(IMAGE_URL)).toEqual({
@@ -43,4 +51,14 @@ test.each([
     ['rejects an image', { url: IMAGE_URL, secs: 7 }, false],
 ])('voiceNoteSchema %s', (_, voiceNote, isValid) => {
     expect(voiceNoteSchema.safeParse(voiceNote).success).toBe(isValid);
+});
+
+test.each([
+    ['accepts the most files of the largest size', Array(MAX_FILE_COUNT).fill(FILE), true],
+    ['rejects one more', Array(MAX_FILE_COUNT + 1).fill(FILE), false],
+    ['rejects a larger file', [{ ...FILE, byteCount: FILE.byteCount + 1 }], false],
+    ['rejects a file with no name', [{ ...FILE, name: '' }], false],
+    ['rejects an image', [{ ...FILE, url: IMAGE_URL }], false],
+])('filesSchema %s', (_, files, isValid) => {
+    expect(filesSchema.safeParse(files).success).toBe(isValid);
 });

@@ -5,6 +5,7 @@ const {
     feeFor,
     formatRupees,
     getCheckoutTotals,
+    listNearbyAmounts,
     parseRupees,
 } = require('../../../functions/domain/money');
 
@@ -30,6 +31,22 @@ describe('getCheckoutTotals', () => {
             totalPaise: 80000,
         });
     });
+
+    test.each([
+        [35000, 80000, 1750],
+        [5000, 10000, 0],
+        [20000, 10000, 500],
+    ])('charges an extra of %i on %i a fee of %i', (extraPaise, earlierPaise, expectedPaise) => {
+        expect(getCheckoutTotals(extraPaise, false, earlierPaise).feePaise).toBe(expectedPaise);
+    });
+});
+
+test.each([
+    [80000, [70000, 80000, 90000, 100000]],
+    [5000, [5000, 6000, 7000]],
+    [MAX_AMOUNT_PAISE, [9500000, MAX_AMOUNT_PAISE]],
+])('listNearbyAmounts(%i) is %j', (basePaise, expectedAmounts) => {
+    expect(listNearbyAmounts(basePaise)).toEqual(expectedAmounts);
 });
 
 describe('parseRupees', () => {

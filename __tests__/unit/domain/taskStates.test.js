@@ -1,4 +1,4 @@
-const { EVENT_SCHEMAS } = require('../../../functions/domain/eventSchemas');
+const { createEventSchemas } = require('../../../functions/domain/eventSchemas');
 const {
     ACTIVE_STATUSES,
     PARTIES,
@@ -14,10 +14,12 @@ describe('TASK_TRANSITIONS', () => {
         expect(new Set(TASK_TRANSITIONS.map(({ to }) => to))).toEqual(new Set(TASK_STATUSES));
     });
 
-    test('holds money exactly when a task becomes active', () => {
+    test('holds money exactly when a task becomes active or an extra is paid', () => {
         expect(TASK_TRANSITIONS.filter(({ money }) => money === 'hold')).toEqual(
             TASK_TRANSITIONS.filter(
-                ({ from, to }) => !ACTIVE_STATUSES.includes(from) && ACTIVE_STATUSES.includes(to),
+                ({ from, event, to }) =>
+                    (event === 'payExtra' || !ACTIVE_STATUSES.includes(from)) &&
+                    ACTIVE_STATUSES.includes(to),
             ),
         );
     });
@@ -36,22 +38,27 @@ describe('TASK_TRANSITIONS', () => {
             roles.some((role) => PARTIES.includes(role)),
         );
         expect(new Set(partyRows.map(({ event }) => event))).toEqual(
-            new Set(['edit', ...Object.keys(EVENT_SCHEMAS)]),
+            new Set(['edit', ...Object.keys(createEventSchemas(Date.now))]),
         );
     });
 });
 
 test.each([
     ['open', 'poster', ['edit', 'cancel']],
-    ['assigned', 'poster', ['raiseIssue', 'cancel']],
-    ['assigned', 'helper', ['markDone', 'raiseIssue', 'withdraw']],
-    ['done_pending', 'poster', ['confirm', 'raiseIssue']],
+    ['assigned', 'poster', ['proposeTime', 'raiseIssue', 'cancel', 'reportNoShow']],
+    [
+        'assigned',
+        'helper',
+        ['proposeTime', 'onMyWay', 'start', 'requestExtra', 'markDone', 'raiseIssue', 'withdraw'],
+    ],
+    ['done_pending', 'poster', ['confirm', 'requestChanges', 'raiseIssue']],
     ['done_pending', 'helper', ['raiseIssue']],
     ['disputed', 'poster', []],
     ['disputed', 'helper', ['answerIssue']],
     ['completed', 'poster', []],
 ])('a task in %s offers the %s %j', (status, role, expectedEvents) => {
-    const transitions = listTransitions({ status, statementRoles: ['poster'] }, role);
+    const task = { status, mode: 'in_person', deliveryCount: 0, statementRoles: ['poster'] };
+    const transitions = listTransitions(task, role);
     expect(transitions.map(({ event }) => event)).toEqual(expectedEvents);
 });
 

@@ -1,0 +1,70 @@
+const { MINUTE_MS } = require('../../functions/domain/durations');
+const { getCompositeId } = require('../../functions/domain/ids');
+const { getRef } = require('../../functions/runtime/database');
+const { WRITE_LIMITS } = require('../../functions/runtime/mutes');
+const { getDocument } = require('./harness/records');
+const { setUpBackend } = require('./harness/setUpBackend');
+
+const driver = setUpBackend();
+let helper;
+let taskId;
+beforeEach(async () => {
+    helper = await driver.createUser();
+    taskId = await driver.postTask(await driver.createUser());
+});
+
+/** Records writes of kind `name` until one is left. */
+function leaveOneWrite(name) {
+    const nowMs = driver.clock.now();
+    const useTimes = Array.from(
+        { length: WRITE_LIMITS[name].maxCount - 1 },
+        (_, index) => nowMs - index - 1,
+    );
+    return getRef('rateLimits', `${name}_${helper.id}`).set({ useTimes });
+}
+
+function sendMessage() {
+    return driver.deliverMessage(helper, getCompositeId(taskId, helper.id));
+}
+
+async function getMutedUntil() {
+    return (await getDocument('users', helper.id)).mutedUntil;
+}
+
+describe.each([
+    ['message', sendMessage],
+    ['offer', () => driver.makeOffer(helper, taskId)],
+])('the %s limit', (name, write) => {
+    test('allows its last write and mutes on the next', async () => {
+        await leaveOneWrite(name);
+        await write();
+        expect(await getMutedUntil()).toBeUndefined();
+        await write();
+        expect(await getMutedUntil()).toEqual(expect.any(Date));
+    });
+
+    test('ignores writes before its window', async () => {
+        await leaveOneWrite(name);
+        driver.clock.advance(WRITE_LIMITS[name].windowMs);
+        await write();
+        await write();
+        expect(await getMutedUntil()).toBeUndefined();
+    });
+});
+
+test('a mute ends ten minutes after the newest write, whatever trigger repeats', async () => {
+    await leaveOneWrite('message');
+    const earlierEvent = await sendMessage();
+    const newestWriteMs = (await sendMessage()).data.get('createdAt').toMillis();
+    await driver.functions.messageCreated.run(earlierEvent);
+    expect(await getMutedUntil()).toEqual(new Date(newestWriteMs + 10 * MINUTE_MS));
+});
+
+test('the repeated trigger of a write before the window causes no mute', async () => {
+    const oldEvent = await sendMessage();
+    driver.clock.advance(2 * WRITE_LIMITS.message.windowMs);
+    await leaveOneWrite('message');
+    await sendMessage();
+    await driver.functions.messageCreated.run(oldEvent);
+    expect(await getMutedUntil()).toBeUndefined();
+});
