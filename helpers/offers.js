@@ -43,7 +43,9 @@ export function saveOffer({ task, helperId, isEdit }, fields) {
     const offerRef = getDocumentRef(getOfferSource(task.id, helperId).path);
     return commitWrites(async (transaction) => {
         const earlierOffer = (await transaction.get(offerRef)).data();
-        if (earlierOffer?.status === 'pending' && !isEdit) {
+        // The same amount is a retry of this write, whose reply was lost.
+        const isRetry = earlierOffer?.amountPaise === fields.amountPaise;
+        if (earlierOffer?.status === 'pending' && !isEdit && !isRetry) {
             throw new RequestError('offerExists');
         }
         transaction.set(offerRef, {

@@ -8,6 +8,8 @@ import useSchemaForm from './useSchemaForm';
 /** The payout details form. Replacing saved details adds a second step for a one-time code. */
 export default function usePayoutForm(onSaved) {
     const { profile, account } = useSession();
+    // Fixed at mount, so that a retry after a lost reply is not a replacement of its own save.
+    const [isReplacement] = useState(Boolean(account.payoutAccountId));
     const [unconfirmedDetails, setUnconfirmedDetails] = useState(null);
 
     async function saveDetails(details, code) {
@@ -25,7 +27,7 @@ export default function usePayoutForm(onSaved) {
             ifsc: '',
         },
         async onSubmit(details) {
-            if (account.payoutAccountId) {
+            if (isReplacement) {
                 await sendPayoutCode();
                 setUnconfirmedDetails(details);
             } else {
@@ -38,6 +40,7 @@ export default function usePayoutForm(onSaved) {
     return {
         detailsForm,
         codeForm,
+        isReplacement,
         needsCode: Boolean(unconfirmedDetails),
         editDetails: () => setUnconfirmedDetails(null),
     };

@@ -17,7 +17,7 @@ import { showToast } from '../stores/toast';
 export default function PayoutDetailsScreen({ navigation }) {
     const { t } = useTranslation();
     const { phone, payoutLabel } = useAccount();
-    const { detailsForm, codeForm, needsCode, editDetails } = usePayoutForm(() => {
+    const { detailsForm, codeForm, isReplacement, needsCode, editDetails } = usePayoutForm(() => {
         showToast(t('payout.saved'));
         navigation.goBack();
     });
@@ -40,7 +40,7 @@ export default function PayoutDetailsScreen({ navigation }) {
             <FormBody
                 form={detailsForm}
                 guardsChanges
-                submitLabel={t(payoutLabel ? 'welcome.sendCode' : 'common.save')}
+                submitLabel={t(isReplacement ? 'welcome.sendCode' : 'common.save')}
             >
                 <Banner
                     tone="positive"
