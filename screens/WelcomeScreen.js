@@ -11,6 +11,7 @@ import WelcomeArt from '../components/people/WelcomeArt';
 import AppText from '../components/ui/AppText';
 import Button from '../components/ui/Button';
 import useAppTheme from '../hooks/useAppTheme';
+import useIsTallWindow from '../hooks/useIsTallWindow';
 import usePhoneForm from '../hooks/usePhoneForm';
 
 export default function WelcomeScreen({ navigation }) {
@@ -18,6 +19,7 @@ export default function WelcomeScreen({ navigation }) {
     const { tw } = useAppTheme();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
+    const isTallWindow = useIsTallWindow();
     const form = usePhoneForm((phone) => navigation.navigate('SignInCode', { phone }));
     const [isInviteExpanded, setIsInviteExpanded] = useState(false);
     return (
@@ -29,7 +31,7 @@ export default function WelcomeScreen({ navigation }) {
                     <View
                         style={tw`-mx-4 -mt-4 items-center rounded-b-[32px] bg-header px-6 pb-6 pt-4`}
                     >
-                        <WelcomeArt />
+                        {isTallWindow && <WelcomeArt />}
                         <AppText role="heading" variant="display" colour="onHeader">
                             {t('common.appName')}
                         </AppText>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import useAppTheme from '../../hooks/useAppTheme';
+import useIsTallWindow from '../../hooks/useIsTallWindow';
 import AreaMap from '../map/AreaMap';
 import Banner from '../ui/Banner';
 import OfflineBanner from '../ui/OfflineBanner';
@@ -13,12 +14,13 @@ const SPAN_PER_RADIUS = 2.2;
 export default function BrowseMap({ feed, radiusKm, header }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
+    const isTallWindow = useIsTallWindow();
     const [selectedTasks, setSelectedTasks] = useState([]);
     const { items, origin } = feed;
     return (
         <View style={tw`flex-1 gap-2 px-4 py-3`}>
             <OfflineBanner message={t('offline.savedData')} />
-            {header}
+            {isTallWindow && header}
             {feed.hasMore && (
                 <Banner
                     tone="neutral"
