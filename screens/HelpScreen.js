@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import ContactSection from '../components/safety/ContactSection';
 import LegalLinks from '../components/safety/LegalLinks';
 import AppText from '../components/ui/AppText';
-import AsyncButton from '../components/ui/AsyncButton';
 import Card from '../components/ui/Card';
 import IconText from '../components/ui/IconText';
 import Screen from '../components/ui/Screen';
 import ScrollBody from '../components/ui/ScrollBody';
 import Section from '../components/ui/Section';
-import { LEGAL_PAGES, OPERATOR } from '../functions/domain/legal';
-import { openMailComposer } from '../helpers/links';
+import { LEGAL_PAGES } from '../functions/domain/legal';
 
 const STEP_ICONS = {
     post: 'clipboard-text-outline',
@@ -34,17 +33,7 @@ export default function HelpScreen() {
                         ))}
                     </Card>
                 </Section>
-                <Section title={t('help.contact')}>
-                    <Card>
-                        <AppText selectable>{t('legal:contact', OPERATOR)}</AppText>
-                        <AsyncButton
-                            variant="secondary"
-                            icon="email-outline"
-                            label={t('help.writeToUs')}
-                            onPress={() => openMailComposer(OPERATOR.grievanceEmail)}
-                        />
-                    </Card>
-                </Section>
+                <ContactSection />
                 <LegalLinks pages={LEGAL_PAGES} />
                 <AppText variant="caption" colour="muted">
                     {t('places.credit')}

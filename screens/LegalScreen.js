@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import ContactSection from '../components/safety/ContactSection';
 import AppText from '../components/ui/AppText';
 import Screen from '../components/ui/Screen';
 import ScrollBody from '../components/ui/ScrollBody';
@@ -20,9 +21,7 @@ export default function LegalScreen({ route }) {
                         <AppText selectable>{text}</AppText>
                     </Section>
                 ))}
-                <AppText selectable variant="caption" colour="muted">
-                    {t('legal:contact', OPERATOR)}
-                </AppText>
+                <ContactSection />
             </ScrollBody>
         </Screen>
     );
