@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getNow } from '../../helpers/dates';
 import { getTimelineSource } from '../../helpers/tasks';
 import useLiveList from '../../hooks/useLiveList';
 import PayoutPrompt from '../money/PayoutPrompt';
@@ -19,18 +18,11 @@ import LateCancellationReport from './LateCancellationReport';
 import QueuedEvents from './QueuedEvents';
 import ReviewButton from './ReviewButton';
 import ScheduleSection from './ScheduleSection';
+import SideEventsSection from './SideEventsSection';
 import TimelineEntry from './TimelineEntry';
 
 // The remaining events have their buttons in the section of their subject.
 const MAIN_EVENTS = ['markDone', 'confirm', 'answerIssue'];
-const SIDE_EVENTS = [
-    'requestExtra',
-    'requestChanges',
-    'raiseIssue',
-    'reportNoShow',
-    'cancel',
-    'withdraw',
-];
 
 function findDelivery(task, entries) {
     const details = entries.find(({ event }) => event === 'markDone')?.details;
@@ -48,10 +40,6 @@ export default function JobBody({ task }) {
     const mainEvent = task.events.find((event) => MAIN_EVENTS.includes(event));
     const mainButton = mainEvent && (
         <JobEventButton key={mainEvent} isMain task={task} event={mainEvent} />
-    );
-    const sideEvents = SIDE_EVENTS.filter(
-        (event) =>
-            task.events.includes(event) && (event !== 'reportNoShow' || task.dueAt <= getNow()),
     );
     return (
         <ScrollBody
@@ -78,13 +66,7 @@ export default function JobBody({ task }) {
             {task.role === 'poster' && <RepostButton task={task} variant="secondary" />}
             {isAssigned && task.mode === 'in_person' && <DoorstepSection task={task} />}
             {isAssigned && <ScheduleSection task={task} />}
-            {sideEvents.length > 0 && (
-                <Section title={t('job.otherActions')}>
-                    {sideEvents.map((event) => (
-                        <JobEventButton key={event} task={task} event={event} />
-                    ))}
-                </Section>
-            )}
+            <SideEventsSection task={task} />
             <Section title={t('job.timeline')}>
                 <Card>
                     <InlineList

@@ -20,8 +20,18 @@ const FORM_EVENTS = [
 const REFUND_EVENTS = ['cancel', 'withdraw', 'reportNoShow'];
 const CONFIRMED_EVENTS = [...REFUND_EVENTS, 'confirm'];
 
-/** The button of `event`, or nothing if the state table does not allow it now. */
-export default function JobEventButton({ task, event, details, isMain = false }) {
+/**
+ * The button of `event`, or nothing if the state table does not allow it now. `Trigger` draws the
+ * button of an event that opens a form or a dialog.
+ */
+export default function JobEventButton({
+    task,
+    event,
+    details,
+    icon,
+    isMain = false,
+    Trigger = Button,
+}) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const sendEvent = useTaskEvent(task.id, event);
@@ -29,6 +39,7 @@ export default function JobEventButton({ task, event, details, isMain = false })
     const sideVariant = REFUND_EVENTS.includes(event) ? 'danger' : 'secondary';
     const buttonProps = {
         label: t(`actions.${event}.label`, { context: task.role }),
+        icon,
         variant: isMain ? 'main' : sideVariant,
         disabled: isInOutbox,
     };
@@ -38,7 +49,7 @@ export default function JobEventButton({ task, event, details, isMain = false })
     }
     if (FORM_EVENTS.includes(event)) {
         return (
-            <Button
+            <Trigger
                 {...buttonProps}
                 onPress={() => navigation.navigate('JobEvent', { taskId: task.id, event })}
             />
@@ -48,6 +59,7 @@ export default function JobEventButton({ task, event, details, isMain = false })
         return (
             <ConfirmButton
                 {...buttonProps}
+                Trigger={Trigger}
                 textKey={`actions.${event}`}
                 values={{ amount: task.agreedPaise }}
                 onConfirm={sendEvent}

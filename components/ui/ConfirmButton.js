@@ -4,12 +4,18 @@ import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
 
 /** A button that asks first. `textKey` is a locale group with label, title, message and confirm. */
-export default function ConfirmButton({ textKey, values, onConfirm, ...buttonProps }) {
+export default function ConfirmButton({
+    textKey,
+    values,
+    onConfirm,
+    Trigger = Button,
+    ...buttonProps
+}) {
     const { t } = useTranslation();
     const [isAsking, setIsAsking] = useState(false);
     return (
         <>
-            <Button
+            <Trigger
                 label={t(`${textKey}.label`, values)}
                 onPress={() => setIsAsking(true)}
                 {...buttonProps}
