@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
     '@?firebase',
     '@flyerhq',
     '@gorhom',
+    '@notifee',
     '@shopify/flash-list',
     'supercluster',
     'kdbush',

@@ -3,7 +3,7 @@ import { listenToPages } from '../helpers/listeners';
 import { getSavedData, saveData } from '../stores/savedData';
 import useRequestState from './useRequestState';
 
-function getStorageKey({ path, filters = [] }) {
+export function getStorageKey({ path, filters = [] }) {
     return [path, ...filters.flat()].join(' ');
 }
 
