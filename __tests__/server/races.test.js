@@ -1,5 +1,6 @@
+const { GrpcStatus, Transaction } = require('firebase-admin/firestore');
 const { HOUR_MS, MINUTE_MS } = require('../../functions/domain/durations');
-const { getRef } = require('../../functions/runtime/database');
+const { getCollection, getRef, runTransaction } = require('../../functions/runtime/database');
 const { runTaskTimers } = require('../../functions/tasks/runTimers');
 const {
     getAccount,
@@ -108,4 +109,15 @@ test("one of a helper's deletion and their assignment wins", async () => {
     ]);
     const { deleted } = await getDocument('users', helper.id);
     expect(await getStatus('payments', paymentId)).toBe(deleted ? 'refunded' : 'paid');
+});
+
+test('a transaction is rerun when contention closes it during a query', async () => {
+    const error = Object.assign(
+        new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.'),
+        { code: GrpcStatus.INVALID_ARGUMENT },
+    );
+    jest.spyOn(Transaction.prototype, 'get').mockRejectedValueOnce(error);
+    expect(await runTransaction((transaction) => transaction.list(getCollection('tasks')))).toEqual(
+        [],
+    );
 });

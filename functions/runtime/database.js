@@ -1,4 +1,4 @@
-const { Timestamp, getFirestore } = require('firebase-admin/firestore');
+const { GrpcStatus, Timestamp, getFirestore } = require('firebase-admin/firestore');
 
 const PAGE_SIZE = 100;
 
@@ -60,6 +60,15 @@ async function forEachRecord(query, handleRecord) {
     }
 }
 
+// The SDK resends a query that contention aborted, which then fails on the closed transaction.
+// Restoring ABORTED lets the SDK rerun the transaction, as it does after any other contention.
+function rethrowQueryError(error) {
+    if (error.message.includes('Transaction is invalid or closed')) {
+        error.code = GrpcStatus.ABORTED;
+    }
+    throw error;
+}
+
 /**
  * Runs `callback` in a transaction. Firestore requires all reads before any write, so writes are
  * buffered until `callback` resolves; a read does not see the buffered writes.
@@ -67,10 +76,11 @@ async function forEachRecord(query, handleRecord) {
 function runTransaction(callback) {
     return getFirestore().runTransaction(async (transaction) => {
         const writes = [];
+        const runQuery = (query) => transaction.get(query).catch(rethrowQueryError);
         const result = await callback({
             get: async (ref) => toRecord(await transaction.get(ref)),
-            list: async (query) => (await transaction.get(query)).docs.map(toRecord),
-            count: async (query) => (await transaction.get(query.count())).data().count,
+            list: async (query) => (await runQuery(query)).docs.map(toRecord),
+            count: async (query) => (await runQuery(query.count())).data().count,
             set: (ref, fields) => writes.push(() => transaction.set(ref, fields)),
             update: (ref, fields) => writes.push(() => transaction.update(ref, fields)),
             delete: (ref) => writes.push(() => transaction.delete(ref)),
