@@ -7,6 +7,9 @@ const { runProcess, runScript } = require('../dev/launcher/processes');
 const { maxWorkers } = require('../jest.server.config');
 const { assertIndexesDeclared } = require('./checkIndexes');
 
+// The JVM's optimising compiler would compete with the tests for cores throughout this short run.
+process.env.JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:TieredStopAtLevel=1`;
+
 runScript(async () => {
     await startEmptyEmulators('server', ['auth', 'firestore']);
     await runProcess('jest', ['--config', 'jest.server.config.js', ...process.argv.slice(2)]);
