@@ -93,7 +93,10 @@ function createTheme(scheme, colours) {
     };
 }
 
-export const THEMES = {
-    light: createTheme('light', LIGHT_COLOURS),
-    dark: createTheme('dark', DARK_COLOURS),
-};
+const themes = {};
+
+/** `scheme` is 'light' or 'dark'. Resolving a twrnc config is slow, so it waits for first use. */
+export function getTheme(scheme) {
+    themes[scheme] ??= createTheme(scheme, scheme === 'dark' ? DARK_COLOURS : LIGHT_COLOURS);
+    return themes[scheme];
+}

@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { amountTextSchema, toAmountText } from '../functions/domain/money';
+import { amountTextSchema } from '../functions/domain/fieldSchemas';
+import { toAmountText } from '../functions/domain/money';
 import { createTaskSchema } from '../functions/domain/taskSchema';
 import {
     getUploadedUrls,
@@ -25,7 +25,7 @@ export const EMPTY_TASK_VALUES = {
 };
 
 // The form keeps the location while the mode is online, so that switching back loses nothing.
-function toTaskInput(values) {
+export function toTaskInput(values) {
     return {
         ...values,
         location: values.mode === 'online' ? null : values.location,
@@ -34,10 +34,7 @@ function toTaskInput(values) {
     };
 }
 
-export const taskFormSchema = z.preprocess(
-    toTaskInput,
-    createTaskSchema(getNow, { budgetPaise: amountTextSchema }),
-);
+export const taskFormSchema = createTaskSchema(getNow, { budgetPaise: amountTextSchema });
 
 /** Returns the form values of an existing `task` and its private `contact`. */
 export function toTaskValues(task, contact) {

@@ -1,4 +1,5 @@
 import { shownKm } from '../functions/domain/geo';
+import { getTaskRole } from '../functions/domain/taskStates';
 import { getLocalName, i18n } from './i18n';
 
 /** Returns "Online", the area's name, or with `origin` the distance and the area's name. */
@@ -18,7 +19,7 @@ export function formatAddress(task, contact) {
         .join(', ');
 }
 
-/** Returns the agreed amount of an assigned task, and otherwise its budget. */
-export function getTaskPaise(task) {
-    return task.helperId ? task.agreedPaise : task.budgetPaise;
+/** Returns the agreed amount for a party to an assigned task, and otherwise the budget. */
+export function getTaskPaise(task, userId) {
+    return task.helperId && getTaskRole(task, userId) ? task.agreedPaise : task.budgetPaise;
 }

@@ -1,9 +1,10 @@
 import { useColorScheme } from 'react-native';
 import { useSettings } from '../stores/settings';
-import { THEMES } from '../theme';
+import { getTheme } from '../theme';
 
 export default function useAppTheme() {
     const systemScheme = useColorScheme();
     const chosenScheme = useSettings((settings) => settings.colourScheme);
-    return THEMES[chosenScheme] ?? THEMES[systemScheme] ?? THEMES.light;
+    const scheme = chosenScheme === 'system' ? systemScheme : chosenScheme;
+    return getTheme(scheme === 'dark' ? 'dark' : 'light');
 }

@@ -17,7 +17,7 @@ export default function useAttachments(attachments, onChange) {
         onChange(nextAttachments);
     }
 
-    async function upload(attachment) {
+    async function startUpload(attachment) {
         setUploadError(null);
         try {
             const url = await trackUpload(attachment);
@@ -37,11 +37,12 @@ export default function useAttachments(attachments, onChange) {
 
     return {
         uploadError: attachments.some(({ url }) => !url) ? uploadError : null,
-        retry: upload,
-        add(attachment) {
+        retryUpload: startUpload,
+        addAttachment(attachment) {
             setAttachments([...latestRef.current, attachment]);
-            upload(attachment);
+            startUpload(attachment);
         },
-        remove: ({ id }) => setAttachments(latestRef.current.filter((item) => item.id !== id)),
+        removeAttachment: ({ id }) =>
+            setAttachments(latestRef.current.filter((item) => item.id !== id)),
     };
 }

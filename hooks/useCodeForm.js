@@ -1,8 +1,5 @@
-import { z } from 'zod';
-import { oneTimeCodeSchema } from '../functions/domain/oneTimeCode';
+import { codeFormSchema } from '../functions/domain/formSchemas';
 import useSchemaForm from './useSchemaForm';
-
-const codeFormSchema = z.object({ code: oneTimeCodeSchema });
 
 /** A form with one field for a one-time code, which is passed to `verifyCode`. */
 export default function useCodeForm(verifyCode) {

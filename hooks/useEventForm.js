@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { createEventSchemas } from '../functions/domain/eventSchemas';
-import { amountTextSchema } from '../functions/domain/money';
+import { amountTextSchema } from '../functions/domain/fieldSchemas';
 import { toEventMedia } from '../helpers/attachments';
 import { getNow } from '../helpers/dates';
 import { useIsUploading } from '../stores/uploads';
@@ -26,7 +25,8 @@ export default function useEventForm({ taskId, event, onSent }) {
     // The outbox needs the attachments themselves, to upload those that failed.
     const detailsSchema = isQueued ? EVENT_SCHEMAS[event].loose() : EVENT_SCHEMAS[event];
     const form = useSchemaForm({
-        schema: z.preprocess((values) => ({ ...values, ...toEventMedia(values) }), detailsSchema),
+        schema: detailsSchema,
+        toInput: (values) => ({ ...values, ...toEventMedia(values) }),
         defaultValues: EMPTY_VALUES,
         async onSubmit(details) {
             await sendEvent(details);

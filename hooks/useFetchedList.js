@@ -1,10 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { SECOND_MS } from '../functions/domain/durations';
+import { getRetryDelayMs } from '../helpers/backoff';
 import { toRequestError } from '../helpers/errors';
 import { useIsOffline } from '../stores/connection';
 import useRequestState from './useRequestState';
-
-const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 function createPageLoader(fetchNextPage, onChange) {
     let loaded = { items: [], cursor: undefined };
@@ -25,11 +23,8 @@ function createPageLoader(fetchNextPage, onChange) {
     function handleError(error) {
         onChange({ error });
         if (error.reason === 'network') {
-            timeoutId = setTimeout(
-                loadMore,
-                Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
-            );
             failureCount += 1;
+            timeoutId = setTimeout(loadMore, getRetryDelayMs(failureCount));
         }
     }
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { getMadeOffersSource } from '../helpers/offers';
 import { getOwnTasksSource, isActiveTask } from '../helpers/tasks';
 import { useIsOffline } from '../stores/connection';
+import { clearDraft, useDraft } from '../stores/draft';
 import { fetchJobContacts, useJobContacts } from '../stores/jobContacts';
 import { useUserId } from '../stores/session';
 import useLiveList from './useLiveList';
@@ -34,6 +35,17 @@ function useJobContactSync(taskLists) {
     }, [activeTaskIds, isOffline]);
 }
 
+// After a lost reply the draft still has the id of its posted task, which a later post would edit.
+function usePostedDraftCleanup(postedTasks) {
+    const draftTaskId = useDraft((draft) => draft.taskId);
+    const isPosted = postedTasks.items?.some(({ id }) => id === draftTaskId);
+    useEffect(() => {
+        if (isPosted) {
+            clearDraft();
+        }
+    }, [isPosted]);
+}
+
 /** Orders My work as active jobs, pending offers, past jobs and declined offers. */
 function mergeWorkLists(jobs, pendingOffers, declinedOffers) {
     const lists = [jobs, pendingOffers, declinedOffers];
@@ -64,5 +76,6 @@ export default function useHomeLists() {
     const pendingOffers = useLiveList(getMadeOffersSource(userId, 'pending'));
     const declinedOffers = useLiveList(getMadeOffersSource(userId, 'declined'));
     useJobContactSync([postedTasks, jobs]);
+    usePostedDraftCleanup(postedTasks);
     return { postedTasks, work: mergeWorkLists(jobs, pendingOffers, declinedOffers) };
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../functions/domain/RequestError';
@@ -8,27 +9,18 @@ import { getNow } from '../helpers/dates';
 import { playSuccessHaptic } from '../helpers/haptics';
 import { saveOffer } from '../helpers/offers';
 import { enablePush } from '../helpers/push';
-import { useSession } from '../stores/session';
+import { assertCanWrite, useUserId } from '../stores/session';
 import { showToast } from '../stores/toast';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
 
 const offerFormSchema = createOfferFormSchema(getNow).loose();
 
-// The rules refuse without a reason, so the causes that the app can know are named here.
-function assertCanOffer(profile) {
-    if (profile.suspended) {
-        throw new RequestError('accountSuspended');
-    }
-    if (profile.mutedUntil > Date.now()) {
-        throw new RequestError('muted');
-    }
-}
-
 /** `editedOffer` is the pending offer to change, or null for a new offer. */
 export default function useOfferForm({ task, editedOffer, onSaved }) {
     const { t } = useTranslation();
-    const { userId: helperId, profile } = useSession();
+    const helperId = useUserId();
+    const seenRevisionRef = useRef(task.revision);
     const form = useSchemaForm({
         schema: offerFormSchema,
         defaultValues: {
@@ -38,7 +30,10 @@ export default function useOfferForm({ task, editedOffer, onSaved }) {
             voiceNotes: toVoiceAttachments(editedOffer ?? {}),
         },
         async onSubmit({ voiceNotes, availableAt, ...fields }) {
-            assertCanOffer(profile);
+            assertCanWrite();
+            if (task.revision !== seenRevisionRef.current) {
+                throw new RequestError('taskChanged');
+            }
             await saveOffer(
                 { task, helperId, isEdit: Boolean(editedOffer) },
                 {

@@ -1,15 +1,8 @@
 import { useEffect } from 'react';
-import { z } from 'zod';
-import { inviteCodeSchema } from '../functions/domain/inviteCode';
-import { mobileSchema } from '../functions/domain/phone';
+import { phoneFormSchema } from '../functions/domain/formSchemas';
 import { sendSignInCode } from '../helpers/auth';
 import { usePendingLinks } from '../stores/pendingLinks';
 import useSchemaForm from './useSchemaForm';
-
-const phoneFormSchema = z.object({
-    phone: mobileSchema,
-    inviteCode: z.preprocess((text) => text.trim() || null, inviteCodeSchema.nullable()),
-});
 
 /** The Welcome form. Calls `onCodeSent(phone)` once the SMS is on its way. */
 export default function usePhoneForm(onCodeSent) {

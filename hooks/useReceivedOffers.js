@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getProfileSource } from '../helpers/account';
 import { fetchRecord } from '../helpers/database';
 import { getReceivedOffersSource } from '../helpers/offers';
@@ -16,6 +16,12 @@ async function fetchRatings(helperIds) {
 export default function useReceivedOffers(task) {
     const list = useLiveList(getReceivedOffersSource(task));
     const [sort, setSort] = useState('price');
+    // The server orders by price, so the best-rated helper can be on any page.
+    useEffect(() => {
+        if (sort === 'rating' && list.hasMore) {
+            list.loadMore();
+        }
+    });
     const helperIds =
         sort === 'rating' && list.items ? list.items.map((offer) => offer.helperId) : [];
     const { data: ratings } = useAsyncValue(fetchRatings, helperIds);

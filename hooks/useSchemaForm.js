@@ -4,10 +4,20 @@ import useAction from './useAction';
 
 /**
  * A react-hook-form form validated by a zod `schema`. It adds `submit`, which passes the parsed
- * values to `onSubmit`, and that call's `isSaving` and `submitError`.
+ * values to `onSubmit`, and that call's `isSaving` and `submitError`. `toInput` maps the
+ * form's values to the schema's input.
  */
-export default function useSchemaForm({ schema, defaultValues, onSubmit }) {
-    const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
+export default function useSchemaForm({
+    schema,
+    toInput = (values) => values,
+    defaultValues,
+    onSubmit,
+}) {
+    const form = useForm({
+        resolver: (values, context, options) =>
+            standardSchemaResolver(schema)(toInput(values), context, options),
+        defaultValues,
+    });
     const { run, isRunning, getIsRunning, error } = useAction(onSubmit);
     return {
         ...form,

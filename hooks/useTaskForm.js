@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '../functions/domain/categories';
 import { playSuccessHaptic } from '../helpers/haptics';
 import { enablePush } from '../helpers/push';
-import { taskFormSchema } from '../helpers/taskForm';
+import { taskFormSchema, toTaskInput } from '../helpers/taskForm';
 import { saveTask } from '../helpers/tasks';
 import { useUserId } from '../stores/session';
 import { useIsUploading } from '../stores/uploads';
@@ -15,6 +15,7 @@ export default function useTaskForm({ taskId, sourceTaskId, defaultValues, onSav
     const userId = useUserId();
     const form = useSchemaForm({
         schema: taskFormSchema,
+        toInput: toTaskInput,
         defaultValues,
         async onSubmit(task) {
             await saveTask({ taskId, sourceTaskId, task });

@@ -51,7 +51,7 @@ export default function useThread(taskId, helperId) {
             ...queuedItems.map((item) => toQueuedMessage(item, userId)).reverse(),
             ...storedMessages.map(addStatus),
         ],
-        send(values) {
+        enqueueMessage(values) {
             enqueueOutboxItem({ targetId: threadId, values });
             if (!storedMessages.some(({ senderId }) => senderId === userId)) {
                 enablePush(userId);

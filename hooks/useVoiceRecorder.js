@@ -11,6 +11,7 @@ import {
 } from '../helpers/audio';
 import { toRequestError } from '../helpers/errors';
 import { playSelectionHaptic } from '../helpers/haptics';
+import { useRecording } from '../stores/recording';
 import useForegroundEffect from './useForegroundEffect';
 
 const POLL_INTERVAL_MS = 100;
@@ -22,12 +23,12 @@ export default function useVoiceRecorder(onRecorded) {
     const [isRecording, setIsRecording] = useState(false);
     const [meter, setMeter] = useState(INITIAL_METER);
     const [error, setError] = useState(null);
-    // The finger can lift before the recorder has started, so stop() awaits this promise.
+    // The finger can lift before the recorder has started, so endRecording() awaits this promise.
     const startPromiseRef = useRef(null);
     // Android throws if the recorder is prepared again before it has stopped.
     const isStoppingRef = useRef(false);
 
-    async function start() {
+    async function beginRecording() {
         if (startPromiseRef.current || isStoppingRef.current) {
             return;
         }
@@ -44,7 +45,7 @@ export default function useVoiceRecorder(onRecorded) {
         }
     }
 
-    async function stop() {
+    async function endRecording() {
         const startPromise = startPromiseRef.current;
         if (!startPromise) {
             return;
@@ -65,14 +66,19 @@ export default function useVoiceRecorder(onRecorded) {
         const { durationMillis, metering } = recorder.getStatus();
         setMeter({ secs: durationMillis / SECOND_MS, level: toInputLevel(metering) });
         if (durationMillis >= MAX_VOICE_SECS * SECOND_MS) {
-            stop();
+            endRecording();
         }
     });
     useEffect(() => {
-        const intervalId = isRecording
-            ? setInterval(() => pollRecorder(), POLL_INTERVAL_MS)
-            : undefined;
-        return () => clearInterval(intervalId);
+        if (!isRecording) {
+            return undefined;
+        }
+        useRecording.setState({ isRecording: true });
+        const intervalId = setInterval(() => pollRecorder(), POLL_INTERVAL_MS);
+        return () => {
+            clearInterval(intervalId);
+            useRecording.setState({ isRecording: false });
+        };
     }, [isRecording]);
 
     const isDenied = error?.reason === 'microphoneDenied';
@@ -82,5 +88,5 @@ export default function useVoiceRecorder(onRecorded) {
         }
     });
 
-    return { ...meter, isRecording, isDenied, error, start, stop };
+    return { ...meter, isRecording, isDenied, error, beginRecording, endRecording };
 }

@@ -8,7 +8,7 @@ import { enableScreens } from 'react-native-screens';
 import PendingState from '../components/ui/PendingState';
 import useAppTheme from '../hooks/useAppTheme';
 import useSessionSync from '../hooks/useSessionSync';
-import { getSessionStatus, useSession } from '../stores/session';
+import { getSessionStatus, useSession, useUserId } from '../stores/session';
 import IncomingLinkHandler from './IncomingLinkHandler';
 import MainTabs from './MainTabs';
 import { createLinkingOptions } from './linking';
@@ -66,6 +66,7 @@ const SCREENS_BY_STATUS = {
 export default function RootStack() {
     const { tw, colours, isDark } = useAppTheme();
     const status = useSession(getSessionStatus);
+    const userId = useUserId();
     const { error, retry } = useSessionSync();
     const prefersReducedMotion = useReducedMotion();
     const [linking] = useState(createLinkingOptions);
@@ -85,6 +86,8 @@ export default function RootStack() {
                 </SafeAreaView>
             ) : (
                 <Stack.Navigator
+                    // Unmounts a user's screens at sign-out, before a transition renders them with no user.
+                    key={userId}
                     screenOptions={{
                         headerShown: false,
                         cardStyle: tw`flex-1`,

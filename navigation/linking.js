@@ -13,7 +13,7 @@ function getScreenConfig(path) {
     return { path, parse: Object.fromEntries(parameterNames.map((name) => [name, parseId])) };
 }
 
-export function createLinkingOptions(opensLaunchLink) {
+export function createLinkingOptions() {
     const stackScreens = Object.entries(STACK_ROUTES)
         .filter(([, { path }]) => path)
         .map(([name, { path }]) => [name, getScreenConfig(path)]);

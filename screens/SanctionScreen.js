@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import FormBody from '../components/forms/FormBody';
 import TextField from '../components/forms/TextField';
 import AppText from '../components/ui/AppText';
@@ -9,14 +8,12 @@ import DataBoundary from '../components/ui/DataBoundary';
 import ListRow from '../components/ui/ListRow';
 import Screen from '../components/ui/Screen';
 import ScrollBody from '../components/ui/ScrollBody';
-import { statementSchema } from '../functions/domain/eventSchemas';
+import { appealFormSchema } from '../functions/domain/formSchemas';
 import { formatDay } from '../helpers/dates';
 import { getSanctionSource, submitAppeal } from '../helpers/safety';
 import useDocument from '../hooks/useDocument';
 import useSchemaForm from '../hooks/useSchemaForm';
 import { useUserId } from '../stores/session';
-
-const appealSchema = z.object({ text: statementSchema });
 
 function SanctionCard({ sanction: { action, text, status, answerText, createdAt } }) {
     const { t } = useTranslation();
@@ -45,7 +42,7 @@ export default function SanctionScreen({ route }) {
     const { sanctionId } = route.params;
     const request = useDocument(getSanctionSource(useUserId(), sanctionId));
     const form = useSchemaForm({
-        schema: appealSchema,
+        schema: appealFormSchema,
         defaultValues: { text: '' },
         onSubmit: ({ text }) => submitAppeal(sanctionId, text),
     });

@@ -1,21 +1,17 @@
 import { SECOND_MS } from '../functions/domain/durations';
+import { getRetryDelayMs } from '../helpers/backoff';
 import { createId } from '../helpers/database';
 import { toRequestError } from '../helpers/errors';
 import { ATTACHMENT_FIELDS, deliverOutboxItem } from '../helpers/outboxDelivery';
+import { isOffline, useConnection } from './connection';
 import { createUserStore } from './persistedStore';
-import { useSession } from './session';
+import { assertCanWrite, useSession } from './session';
 import { trackUpload } from './uploads';
 
 const EMPTY_VALUES = { text: '', photos: [], voiceNotes: [], documents: [] };
-// How often each failure is retried before the item counts as refused.
-const MAX_ATTEMPTS_BY_REASON = {
-    network: Infinity,
-    timeout: Infinity,
-    busy: Infinity,
-    uploadFailed: 3,
-    unknown: 3,
-};
-const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const TRANSIENT_REASONS = ['network', 'timeout', 'busy', 'uploadFailed', 'unknown'];
+const MAX_FAILURE_COUNT = 8;
+const OFFLINE_RETRY_DELAY_MS = 10 * SECOND_MS;
 // A sent item stays until the listener has had time to deliver the server's copy.
 const SENT_ITEM_LIFETIME_MS = 5 * SECOND_MS;
 
@@ -23,7 +19,7 @@ const SENT_ITEM_LIFETIME_MS = 5 * SECOND_MS;
  * Messages and task events that wait for a connection, oldest first. An item is
  * { id, targetId, event?, values, status: 'pending' | 'sent' | 'refused', reason?, queuedAt }.
  */
-export const useOutbox = createUserStore('outbox', { items: [] });
+const useOutbox = createUserStore('outbox', { items: [] });
 
 let isFlushing = false;
 let retryTimeoutId;
@@ -58,29 +54,29 @@ async function uploadAttachments(item) {
 
 /** Returns false if the queue must wait, which keeps the later items behind this one. */
 async function sendItem(item) {
-    const { userId, profile } = useSession.getState();
+    const { userId } = useSession.getState();
     try {
+        if (!item.event) {
+            assertCanWrite();
+        }
         await deliverOutboxItem(await uploadAttachments(item), userId);
         updateItem(item.id, { status: 'sent' });
         setTimeout(() => removeOutboxItem(item.id), SENT_ITEM_LIFETIME_MS);
         return true;
     } catch (error) {
         const { reason, values: reasonValues } = toRequestError(error);
-        const attemptCount = (reason === item.reason ? item.attemptCount : 0) + 1;
-        if (attemptCount < (MAX_ATTEMPTS_BY_REASON[reason] ?? 0)) {
-            updateItem(item.id, { reason, attemptCount });
+        // A failure while offline says nothing about the item, so it does not count.
+        const isDisconnected = isOffline(useConnection.getState());
+        const failureCount = isDisconnected ? 0 : item.failureCount + 1;
+        if (TRANSIENT_REASONS.includes(reason) && failureCount < MAX_FAILURE_COUNT) {
+            updateItem(item.id, { failureCount });
             retryTimeoutId = setTimeout(
                 flushOutbox,
-                Math.min(SECOND_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS),
+                isDisconnected ? OFFLINE_RETRY_DELAY_MS : getRetryDelayMs(failureCount),
             );
             return false;
         }
-        const isMuted = reason === 'messageRefused' && profile?.mutedUntil > Date.now();
-        updateItem(item.id, {
-            status: 'refused',
-            reason: isMuted ? 'muted' : reason,
-            reasonValues,
-        });
+        updateItem(item.id, { status: 'refused', reason, reasonValues });
         return true;
     }
 }
@@ -109,6 +105,7 @@ export function enqueueOutboxItem({ targetId, event, values }) {
         event,
         values: { ...EMPTY_VALUES, ...values },
         status: 'pending',
+        failureCount: 0,
         queuedAt: Date.now(),
     };
     useOutbox.setState(({ items }) => ({ items: [...items, item] }));
@@ -116,7 +113,7 @@ export function enqueueOutboxItem({ targetId, event, values }) {
 }
 
 export function retryOutboxItem(id) {
-    updateItem(id, { status: 'pending', reason: null });
+    updateItem(id, { status: 'pending', failureCount: 0 });
     flushOutbox();
 }
 

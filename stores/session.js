@@ -1,3 +1,4 @@
+import { RequestError } from '../functions/domain/RequestError';
 import { TERMS_VERSION } from '../functions/domain/legal';
 import { createUserStore, resetUserStores } from './persistedStore';
 
@@ -28,6 +29,17 @@ export function getSessionStatus({ userId, profile, account }) {
         return 'needsConsent';
     }
     return profile.name && account.homeNames ? 'ready' : 'needsProfile';
+}
+
+/** The rules refuse without a reason, so this names the causes that the app can know. */
+export function assertCanWrite() {
+    const { suspended, mutedUntil } = useSession.getState().profile;
+    if (suspended) {
+        throw new RequestError('accountSuspended');
+    }
+    if (mutedUntil > Date.now()) {
+        throw new RequestError('muted');
+    }
 }
 
 export function useUserId() {

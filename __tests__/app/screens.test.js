@@ -27,6 +27,14 @@ describe('before Home', () => {
         expect(screen.getByLabelText('Mobile number')).toBeOnTheScreen();
     });
 
+    test('Profile can sign out', async () => {
+        await launchApp();
+        await tapText('Profile');
+        await tapText('Sign out');
+        await tapText('Yes, sign out');
+        expect(screen.getByLabelText('Mobile number')).toBeOnTheScreen();
+    });
+
     test('Profile Setup finds a home area', async () => {
         await launchApp({ account: { homeNames: null } });
         await tapText('Search for an area');

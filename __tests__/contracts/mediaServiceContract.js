@@ -1,4 +1,5 @@
-const { getThumbnailUrl, imageUrlsSchema } = require('../../functions/domain/media');
+const { imageUrlsSchema } = require('../../functions/domain/fieldSchemas');
+const { getThumbnailUrl } = require('../../functions/domain/media');
 const { createRandomId } = require('../../functions/runtime/randomId');
 
 const CONTENT = 'image bytes';

@@ -1,6 +1,6 @@
 const { DEFAULT_LANGUAGE, LANGUAGES } = require('../../functions/domain/languages');
 const { SERVER_LOCALES } = require('../../functions/locales');
-const { translate } = require('../../functions/runtime/translate');
+const { translateKey } = require('../../functions/runtime/translate');
 
 function createVariables(template) {
     const names = Array.from(template.matchAll(/{{(\w+)/g), ([, name]) => name);
@@ -17,7 +17,7 @@ function describeSenderContract(channel, languages, sender, { recipient, getLate
         const variables = createVariables(templates[templateKey]);
         await sender.send({ to: recipient, templateKey, language, variables });
         const text = await getLatestText();
-        expect(text).toContain(translate(language, `${channel}:${templateKey}`, variables));
+        expect(text).toContain(translateKey(language, `${channel}:${templateKey}`, variables));
         expect(Object.values(variables).filter((value) => !text.includes(value))).toEqual([]);
     });
 

@@ -203,7 +203,7 @@ describe('rate limits', () => {
         ],
     ])('%s allows its last use and refuses the next', async (limitName, callLimitedAction) => {
         const user = await driver.createUser();
-        await driver.leaveOneUse(limitName, user.id);
+        await driver.seedRateLimitCounter(limitName, user.id);
         await callLimitedAction(user);
         await expectRefusal(callLimitedAction(user), 'rateLimited');
     });

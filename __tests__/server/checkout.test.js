@@ -330,7 +330,7 @@ describe('a webhook', () => {
     });
 });
 
-describe('with no webhook, the sweep', () => {
+describe('with no webhook, settleDueOrders', () => {
     beforeEach(() => setFaults({ webhook: 'dropped' }));
 
     test('settles a paid order', async () => {

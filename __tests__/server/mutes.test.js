@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 /** Records writes of kind `name` until one is left. */
-function leaveOneWrite(name) {
+function seedWriteCounter(name) {
     const nowMs = driver.clock.now();
     const useTimes = Array.from(
         { length: WRITE_LIMITS[name].maxCount - 1 },
@@ -36,7 +36,7 @@ describe.each([
     ['offer', () => driver.makeOffer(helper, taskId)],
 ])('the %s limit', (name, write) => {
     test('allows its last write and mutes on the next', async () => {
-        await leaveOneWrite(name);
+        await seedWriteCounter(name);
         await write();
         expect(await getMutedUntil()).toBeUndefined();
         await write();
@@ -44,7 +44,7 @@ describe.each([
     });
 
     test('ignores writes before its window', async () => {
-        await leaveOneWrite(name);
+        await seedWriteCounter(name);
         driver.clock.advance(WRITE_LIMITS[name].windowMs);
         await write();
         await write();
@@ -53,7 +53,7 @@ describe.each([
 });
 
 test('a mute ends ten minutes after the newest write, whatever trigger repeats', async () => {
-    await leaveOneWrite('message');
+    await seedWriteCounter('message');
     const earlierEvent = await sendMessage();
     const newestWriteMs = (await sendMessage()).data.get('createdAt').toMillis();
     await driver.functions.messageCreated.run(earlierEvent);
@@ -63,7 +63,7 @@ test('a mute ends ten minutes after the newest write, whatever trigger repeats',
 test('the repeated trigger of a write before the window causes no mute', async () => {
     const oldEvent = await sendMessage();
     driver.clock.advance(2 * WRITE_LIMITS.message.windowMs);
-    await leaveOneWrite('message');
+    await seedWriteCounter('message');
     await sendMessage();
     await driver.functions.messageCreated.run(oldEvent);
     expect(await getMutedUntil()).toBeUndefined();

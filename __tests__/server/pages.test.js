@@ -4,7 +4,7 @@ const { DAY_MS } = require('../../functions/domain/durations');
 const { LANGUAGES } = require('../../functions/domain/languages');
 const { LEGAL_PAGES, OPERATOR } = require('../../functions/domain/legal');
 const { SERVER_LOCALES } = require('../../functions/locales');
-const { translate } = require('../../functions/runtime/translate');
+const { translateKey } = require('../../functions/runtime/translate');
 const { dumpDatabase } = require('./harness/records');
 const { setUpBackend } = require('./harness/setUpBackend');
 const { setUpHttpServer } = require('./harness/setUpHttpServer');
@@ -83,7 +83,7 @@ describe.each(LEGAL_PAGES)('the %s page', (page) => {
         async (language) => {
             const { status, html } = await getPage(`/${page}?lang=${language}`);
             expect(status).toBe(200);
-            expect(html).toContain(`<h1>${translate(language, `legal:${page}.title`)}</h1>`);
+            expect(html).toContain(`<h1>${translateKey(language, `legal:${page}.title`)}</h1>`);
             expect(html.match(/<h2>[^<]+<\/h2><p>[^<]+<\/p>/g)).toHaveLength(
                 Object.keys(SERVER_LOCALES.en.legal[page].sections).length,
             );

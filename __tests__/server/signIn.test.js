@@ -21,7 +21,7 @@ function getWrongCode(code) {
     return code === '000000' ? '000001' : '000000';
 }
 
-async function guessWrongly(code, guessCount) {
+async function submitInvalidCodes(code, guessCount) {
     for (let index = 0; index < guessCount; index += 1) {
         await expectRefusal(verifyCode(getWrongCode(code)), 'codeWrong');
     }
@@ -59,7 +59,7 @@ describe('a correct code', () => {
 
     test('works on the fifth guess', async () => {
         const code = await sendCode();
-        await guessWrongly(code, 4);
+        await submitInvalidCodes(code, 4);
         expect(await verifyCode(code)).toHaveProperty('token');
     });
 
@@ -72,7 +72,7 @@ describe('a correct code', () => {
 
 describe('a code is refused', () => {
     test('when it is wrong, and no account is created', async () => {
-        await guessWrongly(await sendCode(), 1);
+        await submitInvalidCodes(await sendCode(), 1);
         expect(await listDocuments('users')).toEqual([]);
     });
 
@@ -101,13 +101,13 @@ describe('a code is refused', () => {
 
     test('after five wrong guesses', async () => {
         const code = await sendCode();
-        await guessWrongly(code, 5);
+        await submitInvalidCodes(code, 5);
         await expectRefusal(verifyCode(code), 'codeLocked');
     });
 
     test('after 20 wrong guesses in a day, across resends', async () => {
         for (let index = 0; index < 4; index += 1) {
-            await guessWrongly(await sendCode(), 5);
+            await submitInvalidCodes(await sendCode(), 5);
             driver.clock.advance(HOUR_MS);
         }
         await expectRefusal(verifyCode(await sendCode()), 'rateLimited');
@@ -140,7 +140,7 @@ describe('sending a code', () => {
     });
 
     test('is limited by the last forwarded IP address', async () => {
-        await driver.leaveOneUse('codePerIpAddress', getKeyedHash('203.0.113.7'));
+        await driver.seedRateLimitCounter('codePerIpAddress', getKeyedHash('203.0.113.7'));
         await sendCode(PHONE, { 'x-forwarded-for': '203.0.113.7' });
         const headers = { 'x-forwarded-for': '198.51.100.1, 203.0.113.7' };
         await expectRefusal(sendCode('9123456789', headers), 'rateLimited');

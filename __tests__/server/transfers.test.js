@@ -213,7 +213,7 @@ describe('a chargeback', () => {
         expect(await listSentMail()).toMatchObject([{ templateKey: 'chargeback' }]);
     });
 
-    test('that support dismissed is not reopened by the sweep', async () => {
+    test('that support dismissed is not reopened by settleDueOrders', async () => {
         const { paymentId, order } = await driver.createCompletedJob();
         await payments.chargeBack(order);
         await driver.runSchedules();

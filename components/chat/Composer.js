@@ -20,7 +20,7 @@ export default function Composer({ threadId, task, onSend }) {
     const text = useChatDrafts((drafts) => drafts.texts[threadId] ?? '');
     const [tray, setTray] = useState('phrases');
     const toggleTray = (name) => setTray(tray === name ? 'phrases' : name);
-    const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+    const isTooLong = Array.from(text).length > MAX_MESSAGE_LENGTH;
 
     function sendAttachment(values) {
         onSend(values);

@@ -43,6 +43,8 @@ export default function MessageList({ messages, list, renderMessage, footer }) {
             flatListProps={{
                 contentContainerStyle: tw`grow pt-1 ${messages.length === 0 ? 'justify-center' : ''}`,
                 keyboardShouldPersistTaps: 'handled',
+                // The list renders every mounted cell on each scroll step, so few are kept.
+                windowSize: 5,
                 CellRendererComponent: MessageCell,
                 // chat-ui's `emptyState` flips one axis, but Android inverts the list on both.
                 ListEmptyComponent: emptyState,

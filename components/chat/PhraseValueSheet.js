@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { createFutureTimeSchema } from '../../functions/domain/eventSchemas';
-import { amountTextSchema } from '../../functions/domain/money';
+import { createPhraseValueSchema } from '../../functions/domain/formSchemas';
 import { PHRASES } from '../../functions/domain/phrases';
 import { getNow } from '../../helpers/dates';
 import { formatPhrase } from '../../helpers/messageText';
@@ -12,23 +10,13 @@ import TimeInput from '../forms/TimeInput';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 
-const FORMS = {
-    amount: {
-        schema: z.object({ phraseValue: amountTextSchema }),
-        defaultValues: { phraseValue: '' },
-    },
-    time: {
-        schema: z.object({ phraseValue: createFutureTimeSchema(getNow) }),
-        defaultValues: { phraseValue: null },
-    },
-};
-
 /** Asks for the amount or time of a phrase, then calls `onSend({ phraseKey, phraseValue })`. */
 export default function PhraseValueSheet({ phraseKey, budgetPaise, onSend, onClose }) {
     const { t } = useTranslation();
     const { valueType } = PHRASES[phraseKey];
     const { control, submit } = useSchemaForm({
-        ...FORMS[valueType],
+        schema: createPhraseValueSchema(valueType, getNow),
+        defaultValues: { phraseValue: valueType === 'amount' ? '' : null },
         onSubmit({ phraseValue }) {
             onClose();
             onSend({ phraseKey, phraseValue });

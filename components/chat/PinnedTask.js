@@ -48,7 +48,7 @@ export default function PinnedTask({ task, helperId, offer }) {
                 <AppText
                     variant="caption"
                     numberOfLines={1}
-                >{`${formatRupees(getTaskPaise(task))} · ${task.title}`}</AppText>
+                >{`${formatRupees(getTaskPaise(task, helperId))} · ${task.title}`}</AppText>
                 <AppText variant="strong" colour="primary" numberOfLines={1}>
                     {t(labelKey, { amount: offer?.amountPaise })}
                 </AppText>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getOfferSource } from '../../helpers/offers';
 import useAppTheme from '../../hooks/useAppTheme';
 import useDocument from '../../hooks/useDocument';
+import useProfile from '../../hooks/useProfile';
 import useThread from '../../hooks/useThread';
 import { useAccount } from '../../stores/session';
 import UnblockButton from '../safety/UnblockButton';
@@ -28,9 +29,10 @@ function findOpenCounterOffer(task, offer, messages) {
 export default function ThreadBody({ task, helperId, otherId }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
-    const { threadId, list, messages, send } = useThread(task.id, helperId);
+    const { threadId, list, messages, enqueueMessage } = useThread(task.id, helperId);
     const { data: offer } = useDocument(getOfferSource(task.id, helperId));
     const isBlocked = useAccount().blockedIds.includes(otherId);
+    const isDeleted = useProfile(otherId)?.deleted;
     const counterOffer = findOpenCounterOffer(task, offer, messages);
     return (
         <>
@@ -46,13 +48,17 @@ export default function ThreadBody({ task, helperId, otherId }) {
                     </MessageBubble>
                 )}
                 footer={
-                    isBlocked ? (
+                    isBlocked || isDeleted ? (
                         <View style={tw`gap-2 p-3`}>
-                            <Banner tone="neutral" icon="cancel" message={t('safety.blocked')} />
-                            <UnblockButton targetId={otherId} />
+                            <Banner
+                                tone="neutral"
+                                icon="cancel"
+                                message={t(isBlocked ? 'safety.blocked' : 'chat.deletedUser')}
+                            />
+                            {isBlocked && <UnblockButton targetId={otherId} />}
                         </View>
                     ) : (
-                        <Composer threadId={threadId} task={task} onSend={send} />
+                        <Composer threadId={threadId} task={task} onSend={enqueueMessage} />
                     )
                 }
             />

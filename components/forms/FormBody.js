@@ -1,6 +1,7 @@
 import { createContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../stores/connection';
+import { useRecording } from '../../stores/recording';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import OfflineBanner from '../ui/OfflineBanner';
@@ -20,6 +21,7 @@ export default function FormBody({
 }) {
     const { t } = useTranslation();
     const isBlocked = useIsOffline() && !worksOffline;
+    const { isRecording } = useRecording();
     const scrollRef = useRef(null);
     return (
         <ScrollBody
@@ -34,7 +36,7 @@ export default function FormBody({
                     <Button
                         label={form.isUploading ? t('media.uploading') : submitLabel}
                         isLoading={form.isSaving || form.isUploading}
-                        disabled={isBlocked}
+                        disabled={isBlocked || isRecording}
                         onPress={form.submit}
                     />
                 </>

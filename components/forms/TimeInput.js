@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DEADLINE_OFFSET_MS } from '../../functions/domain/taskSchema';
 import { formatDayAndTime, getNow, listTimePresets } from '../../helpers/dates';
+import Button from '../ui/Button';
 import ChipGroup from './ChipGroup';
 import DateTimeButton from './DateTimeButton';
 import PickerBox from './PickerBox';
 
 /** Picks a future time, in milliseconds, by preset or with the platform's picker. */
-export default function TimeInput({ value, onChange }) {
+export default function TimeInput({ value, onChange, isClearable = false }) {
     const { t } = useTranslation();
     const [openedAt] = useState(getNow);
     const presets = listTimePresets(openedAt);
@@ -32,6 +33,9 @@ export default function TimeInput({ value, onChange }) {
                     placeholder={t('timePresets.pick')}
                 />
             </DateTimeButton>
+            {isClearable && value && (
+                <Button variant="text" label={t('common.remove')} onPress={() => onChange(null)} />
+            )}
         </>
     );
 }

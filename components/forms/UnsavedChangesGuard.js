@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 /** Asks before a back button or gesture discards what was typed into `form`. */
 export default function UnsavedChangesGuard({ form }) {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const { isDirty } = useFormState({ control: form.control });
     const [blockedAction, setBlockedAction] = useState(null);
@@ -17,11 +15,7 @@ export default function UnsavedChangesGuard({ form }) {
         return null;
     }
     return (
-        <ConfirmDialog
-            isDestructive
-            title={t('unsaved.title')}
-            message={t('unsaved.message')}
-            confirmLabel={t('unsaved.confirm')}
+        <DiscardDialog
             onConfirm={() => navigation.dispatch(blockedAction)}
             onClose={() => setBlockedAction(null)}
         />

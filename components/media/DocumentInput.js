@@ -13,13 +13,13 @@ import ProgressBar from './ProgressBar';
 export default function DocumentInput({ value: documents, onChange }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
-    const { add, retry, remove } = useAttachments(documents, onChange);
+    const { addAttachment, retryUpload, removeAttachment } = useAttachments(documents, onChange);
     const progressById = useUploadProgress();
 
     async function addDocument() {
         const picked = await pickDocument();
         if (picked) {
-            add(picked);
+            addAttachment(picked);
         }
     }
 
@@ -45,13 +45,13 @@ export default function DocumentInput({ value: documents, onChange }) {
                             <IconButton
                                 icon="refresh"
                                 label={t('common.retry')}
-                                onPress={() => retry(file)}
+                                onPress={() => retryUpload(file)}
                             />
                         )}
                         <IconButton
                             icon="close"
                             label={`${t('common.remove')}: ${file.name}`}
-                            onPress={() => remove(file)}
+                            onPress={() => removeAttachment(file)}
                         />
                     </View>
                 );

@@ -9,8 +9,11 @@ import PhotoTile from './PhotoTile';
 
 export default function PhotoInput({ value: photos, onChange, maxCount = MAX_IMAGE_COUNT }) {
     const { tw } = useAppTheme();
-    const { add, retry, remove, uploadError } = useAttachments(photos, onChange);
-    const picker = usePhotoPicker(maxCount - photos.length, add);
+    const { addAttachment, retryUpload, removeAttachment, uploadError } = useAttachments(
+        photos,
+        onChange,
+    );
+    const picker = usePhotoPicker(maxCount - photos.length, addAttachment);
     return (
         <View style={tw`gap-2`}>
             {photos.length > 0 && (
@@ -20,8 +23,8 @@ export default function PhotoInput({ value: photos, onChange, maxCount = MAX_IMA
                             key={photo.id}
                             photo={photo}
                             number={index + 1}
-                            onRetry={() => retry(photo)}
-                            onRemove={() => remove(photo)}
+                            onRetry={() => retryUpload(photo)}
+                            onRemove={() => removeAttachment(photo)}
                         />
                     ))}
                 </View>

@@ -9,11 +9,11 @@ import VoiceRecorder from './VoiceRecorder';
 /** `value` is a list of no or one attachment. */
 export default function VoiceInput({ value, onChange }) {
     const { t } = useTranslation();
-    const { add, retry, remove } = useAttachments(value, onChange);
+    const { addAttachment, retryUpload, removeAttachment } = useAttachments(value, onChange);
     const isUploading = useIsUploading(value);
     const [note] = value;
     if (!note) {
-        return <VoiceRecorder onRecorded={add} />;
+        return <VoiceRecorder onRecorded={addAttachment} />;
     }
     return (
         <>
@@ -22,14 +22,14 @@ export default function VoiceInput({ value, onChange }) {
                     icon="delete-outline"
                     colour="danger"
                     label={t('media.removeVoiceNote')}
-                    onPress={() => remove(note)}
+                    onPress={() => removeAttachment(note)}
                 />
             </VoicePlayer>
             {!note.url && !isUploading && (
                 <Banner
                     tone="danger"
                     message={t('media.voiceNotUploaded')}
-                    action={{ label: t('common.retry'), onPress: () => retry(note) }}
+                    action={{ label: t('common.retry'), onPress: () => retryUpload(note) }}
                 />
             )}
         </>

@@ -16,7 +16,8 @@ const HOLD_RETENTION_OFFSET = 200;
 export default function VoiceRecorder({ onRecorded }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
-    const { isRecording, isDenied, secs, level, error, start, stop } = useVoiceRecorder(onRecorded);
+    const { isRecording, isDenied, secs, level, error, beginRecording, endRecording } =
+        useVoiceRecorder(onRecorded);
     const colour = isRecording ? 'danger' : 'primary';
 
     if (isDenied) {
@@ -32,8 +33,8 @@ export default function VoiceRecorder({ onRecorded }) {
                     // Keeps the form's scroll view from taking over the hold.
                     blockNativeResponder
                     cancelable={false}
-                    onPressIn={start}
-                    onPressOut={stop}
+                    onPressIn={beginRecording}
+                    onPressOut={endRecording}
                     style={[
                         tw`min-h-12 shrink grow basis-40 flex-row items-center gap-2 rounded-3xl px-4 py-1 bg-${colour}Soft`,
                         { userSelect: 'none' },
@@ -58,7 +59,7 @@ export default function VoiceRecorder({ onRecorded }) {
                     icon={isRecording ? 'stop' : 'record-circle-outline'}
                     label={t(isRecording ? 'media.stopRecording' : 'media.tapToRecord')}
 
-                    onPress={isRecording ? stop : start}
+                    onPress={isRecording ? endRecording : beginRecording}
                 />
             </View>
             <ErrorBanner error={error} />

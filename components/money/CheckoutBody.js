@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../functions/domain/money';
 import { formatRefundReason } from '../../helpers/paymentText';
 import useCheckout from '../../hooks/useCheckout';
 import { useIsOffline } from '../../stores/connection';
@@ -43,7 +44,7 @@ export default function CheckoutBody({ task, terms }) {
                         icon={canRetry ? 'refresh' : 'lock'}
                         label={
                             canRetry
-                                ? t('common.retry')
+                                ? `${t('common.retry')} · ${formatRupees(totals.totalPaise)}`
                                 : t('checkout.pay', { amount: totals.totalPaise })
                         }
                         isLoading={isBusy}

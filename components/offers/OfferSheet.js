@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useOfferForm from '../../hooks/useOfferForm';
+import { useRecording } from '../../stores/recording';
 import AmountField from '../forms/AmountField';
+import DiscardDialog from '../forms/DiscardDialog';
 import Field from '../forms/Field';
 import TextField from '../forms/TextField';
 import TimeInput from '../forms/TimeInput';
@@ -24,10 +27,17 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
         editedOffer,
         onSaved: onClose,
     });
-    // The helper's other device, or a request whose reply was lost, made an offer meanwhile.
+    const { isDirty } = useFormState({ control });
+    const { isRecording } = useRecording();
+    const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+    // The helper's other device made an offer meanwhile.
     const isDuplicate = submitError?.reason === 'offerExists';
     return (
-        <Sheet title={t(editedOffer ? 'offers.edit' : 'offers.make')} onClose={onClose}>
+        <Sheet
+            title={t(editedOffer ? 'offers.edit' : 'offers.make')}
+            isDraggable={!isDirty}
+            onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
+        >
             <AmountField
                 control={control}
                 name="amountPaise"
@@ -55,7 +65,7 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
                         label={t('offers.when', { context: task.mode })}
                         isOptional
                     >
-                        {(field) => <TimeInput {...field} />}
+                        {(field) => <TimeInput isClearable {...field} />}
                     </Field>
                 </>
             ) : (
@@ -76,7 +86,15 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
                     }}
                 />
             )}
-            <Button label={t('offers.send')} isLoading={isSaving || isUploading} onPress={submit} />
+            <Button
+                label={t('offers.send')}
+                isLoading={isSaving || isUploading}
+                disabled={isRecording}
+                onPress={submit}
+            />
+            {isAskingToDiscard && (
+                <DiscardDialog onConfirm={onClose} onClose={() => setIsAskingToDiscard(false)} />
+            )}
         </Sheet>
     );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { statementSchema } from '../../functions/domain/eventSchemas';
+import { decisionFormSchema } from '../../functions/domain/formSchemas';
 import { DECISIONS_BY_CASE_KIND } from '../../functions/domain/supportCases';
 import { decideCase } from '../../helpers/support';
 import useSchemaForm from '../../hooks/useSchemaForm';
@@ -11,14 +10,12 @@ import FormBody from '../forms/FormBody';
 import TextField from '../forms/TextField';
 import ConfirmDialog from '../ui/ConfirmDialog';
 
-const decisionSchema = z.object({ decision: z.string('decisionRequired'), text: statementSchema });
-
 /** The decision fields, below the facts of the case in `children`. */
 export default function CaseDecisionForm({ supportCase, onDecided, children }) {
     const { t } = useTranslation();
     const [unconfirmed, setUnconfirmed] = useState(null);
     const form = useSchemaForm({
-        schema: decisionSchema,
+        schema: decisionFormSchema,
         defaultValues: { decision: null, text: '' },
         onSubmit: setUnconfirmed,
     });

@@ -28,9 +28,12 @@ function PhoneRow({ phone, hint }) {
     );
 }
 
-function getPartyRole({ targetId, task }, userId) {
+function getPartyRole({ targetId, partyIds, task }, userId) {
+    if (userId === targetId) {
+        return 'reported';
+    }
     if (targetId) {
-        return userId === targetId ? 'reported' : 'reporter';
+        return userId === partyIds[0] ? 'reporter' : 'reviewed';
     }
     return userId === task.posterId ? 'poster' : 'helper';
 }

@@ -5,6 +5,7 @@ import { formatDayAndTime } from '../../helpers/dates';
 import { formatTaskLocation, getTaskPaise } from '../../helpers/taskText';
 import useAppTheme from '../../hooks/useAppTheme';
 import useOpenTask from '../../hooks/useOpenTask';
+import { useUserId } from '../../stores/session';
 import StoredImage from '../media/StoredImage';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -15,6 +16,7 @@ import CategoryIcon from './CategoryIcon';
 export default function TaskCard({ task, origin, badge }) {
     const { t } = useTranslation();
     const { tw, getCategoryStyle } = useAppTheme();
+    const userId = useUserId();
     const openTask = useOpenTask();
     const { tint } = getCategoryStyle(task.category);
     return (
@@ -31,7 +33,9 @@ export default function TaskCard({ task, origin, badge }) {
                         >
                             {t(`categories.${task.category}`)}
                         </AppText>
-                        <AppText variant="heading">{formatRupees(getTaskPaise(task))}</AppText>
+                        <AppText variant="heading">
+                            {formatRupees(getTaskPaise(task, userId))}
+                        </AppText>
                     </View>
                     <AppText variant="strong" numberOfLines={2}>
                         {task.title}
@@ -44,7 +48,10 @@ export default function TaskCard({ task, origin, badge }) {
                         icon={task.mode === 'online' ? 'web' : 'map-marker-outline'}
                         label={formatTaskLocation(task, origin)}
                     />
-                    <IconText icon="clock-outline" label={formatDayAndTime(task.deadline)} />
+                    <IconText
+                        icon="clock-outline"
+                        label={formatDayAndTime(task.dueAt ?? task.deadline)}
+                    />
                     {task.voiceUrl && (
                         <IconText icon="microphone-outline" label={t('media.voiceNote')} />
                     )}

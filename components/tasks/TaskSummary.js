@@ -16,7 +16,7 @@ import StatusBadge from './StatusBadge';
 export default function TaskSummary({ task }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
-    const deadlineText = t('task.due', { time: formatDayAndTime(task.deadline) });
+    const deadlineText = t('task.due', { time: formatDayAndTime(task.dueAt ?? task.deadline) });
     return (
         <Card>
             <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-1`}>

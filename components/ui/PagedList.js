@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -23,6 +24,7 @@ export default function PagedList({
 }) {
     const { t } = useTranslation();
     const { tw, colours } = useAppTheme();
+    const navigation = useNavigation();
     const { items, hasMore, error, loadMore, retry } = list;
     const isStale = useIsOffline() || error?.reason === 'network';
 
@@ -49,7 +51,8 @@ export default function PagedList({
             renderItem={renderRow}
             contentContainerStyle={tw`px-4 pb-24`}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
-            onEndReached={hasMore ? loadMore : undefined}
+            // A covered screen has no height, so its list is always at its end.
+            onEndReached={() => hasMore && navigation.isFocused() && loadMore()}
             onEndReachedThreshold={0.5}
             refreshing={false}
             onRefresh={onRefresh}

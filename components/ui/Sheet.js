@@ -23,7 +23,7 @@ function SheetBackground({ style }) {
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, isDraggable = true, onClose, children }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export default function Sheet({ title, onClose, children }) {
                         accessible={false}
                         accessibilityRole="none"
                         accessibilityLabel={null}
-                        enablePanDownToClose
+                        enablePanDownToClose={isDraggable}
                         enableContentPanningGesture={false}
                         topInset={insets.top}
                         handleComponent={SheetHandle}

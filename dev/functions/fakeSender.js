@@ -1,6 +1,6 @@
 const { SERVER_LOCALES } = require('../../functions/locales');
 const { getCollection, listRecords } = require('../../functions/runtime/database');
-const { translate } = require('../../functions/runtime/translate');
+const { translateKey } = require('../../functions/runtime/translate');
 
 const LISTED_MESSAGE_COUNT = 5;
 
@@ -14,7 +14,7 @@ function createFakeSender(channel) {
                     `templateKey "${templateKey}" is not a registered ${channel} template`,
                 );
             }
-            const text = translate(language, `${channel}:${templateKey}`, variables);
+            const text = translateKey(language, `${channel}:${templateKey}`, variables);
             await getOutbox().add({ to, templateKey, variables, text, sentAtMs: Date.now() });
         },
         listLatest() {

@@ -33,12 +33,8 @@ async function savePayee(customer, details) {
 /** Saves payout details and restarts waiting payouts. Replacing details requires `code`. */
 async function savePayoutDetails({ details, code }, { userId }) {
     const { phone, payoutAccountId } = await runTransaction(async (transaction) => {
-        const account = await transaction.get(getAccountRef(userId));
-        if (account.payoutAccountId && !code) {
-            throw new RequestError('codeFormat');
-        }
         await consumeRateLimit(transaction, 'payee', userId);
-        return account;
+        return transaction.get(getAccountRef(userId));
     });
     const { payeeId } = await savePayee({ id: userId, phone }, details);
     const payoutLabel = maskPayoutDetails(details);
@@ -46,6 +42,7 @@ async function savePayoutDetails({ details, code }, { userId }) {
     async function storePayee(transaction) {
         transaction.update(getAccountRef(userId), { payoutAccountId: payeeId, payoutLabel });
         addNotice(transaction, userId, {
+            id: 'payoutDetails',
             type: 'payoutDetailsSaved',
             values: { payoutLabel },
             link: 'payout',
@@ -53,10 +50,13 @@ async function savePayoutDetails({ details, code }, { userId }) {
         await restartPayouts(transaction, userId);
     }
 
-    if (payoutAccountId) {
+    // The same payee again is a retry, which replaces nothing.
+    if (!payoutAccountId || payoutAccountId === payeeId) {
+        await runTransaction(storePayee);
+    } else if (code) {
         await verifyOneTimeCode({ purpose: 'payoutChange', phone, code }, storePayee);
     } else {
-        await runTransaction(storePayee);
+        throw new RequestError('codeFormat');
     }
 }
 

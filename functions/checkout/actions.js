@@ -1,7 +1,6 @@
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
-const { idSchema } = require('../domain/ids');
-const { amountPaiseSchema } = require('../domain/money');
+const { amountPaiseSchema, idSchema } = require('../domain/fieldSchemas');
 const { getPaymentOutcome } = require('../domain/paymentOutcome');
 const { getRecord, getRef, listRecords, runTransaction } = require('../runtime/database');
 const { getService } = require('../services');

@@ -117,7 +117,7 @@ async function attachOrder(transaction, paymentId, { orderId, sheetToken }) {
     if (payment.gatewayOrderId) {
         return payment;
     }
-    // The sweep clears `checkAt` if the payment closed while it had no order.
+    // settleDueOrders clears `checkAt` if the payment closed while it had no order.
     const fields = { gatewayOrderId: orderId, sheetToken, checkAt: addMs(getNow(), MINUTE_MS) };
     updatePayment(transaction, payment, fields);
     return { ...payment, ...fields };

@@ -1,6 +1,5 @@
 const { z } = require('zod');
-const { filesSchema, imageUrlsSchema } = require('./media');
-const { amountPaiseSchema } = require('./money');
+const { amountPaiseSchema, filesSchema, imageUrlsSchema } = require('./fieldSchemas');
 const { createDigitCodeSchema } = require('./oneTimeCode');
 const { MAX_DEADLINE_OFFSET_MS } = require('./taskSchema');
 

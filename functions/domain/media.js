@@ -1,5 +1,3 @@
-const { z } = require('zod');
-
 const MEGABYTE = 1024 * 1024;
 const MAX_IMAGE_COUNT = 5;
 const MAX_FILE_COUNT = 5;
@@ -30,43 +28,14 @@ function listUploadUrls(url) {
     return url.endsWith('.jpg') ? [url, getThumbnailUrl(url)] : [url];
 }
 
-function createMediaUrlSchema(extensions) {
-    return z
-        .string()
-        .max(300, { abort: true })
-        .refine((url) => extensions.includes(parseMediaUrl(url)?.extension));
-}
-
-const imageUrlsSchema = z
-    .array(createMediaUrlSchema(['jpg']))
-    .max(MAX_IMAGE_COUNT, 'tooManyImages')
-    .default([]);
-
-const voiceNoteSchema = z.object({
-    url: createMediaUrlSchema(['m4a', 'webm']),
-    secs: z.int().min(1).max(MAX_VOICE_SECS),
-});
-
-const filesSchema = z
-    .array(
-        z.object({
-            url: createMediaUrlSchema(['bin']),
-            name: z.string().min(1).max(255),
-            byteCount: z.int().min(0).max(MEDIA_FORMATS.bin.maxBytes),
-        }),
-    )
-    .max(MAX_FILE_COUNT)
-    .default([]);
-
 module.exports = {
     MAX_FILE_COUNT,
     MAX_IMAGE_COUNT,
     MAX_VOICE_SECS,
     MEDIA_FORMATS,
-    filesSchema,
+
     getThumbnailUrl,
-    imageUrlsSchema,
+
     listUploadUrls,
     parseMediaUrl,
-    voiceNoteSchema,
 };

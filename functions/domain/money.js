@@ -1,4 +1,3 @@
-const { z } = require('zod');
 const { normaliseDigits } = require('./text');
 
 const PAISE_PER_RUPEE = 100;
@@ -84,28 +83,14 @@ function formatRupees(paise) {
     return `${paise < 0 ? '−' : ''}₹${groupedText}`;
 }
 
-const amountPaiseSchema = z
-    .int()
-    .min(MIN_AMOUNT_PAISE, 'amountTooLow')
-    .max(MAX_AMOUNT_PAISE, 'amountTooHigh');
-
-/** Parses the text of an amount field to paise within the budget limits. */
-const amountTextSchema = z
-    .string()
-    .refine((text) => parseRupees(text) !== null, {
-        error: (issue) => getAmountErrorReason(issue.input),
-    })
-    .transform(parseRupees)
-    .pipe(amountPaiseSchema);
-
 module.exports = {
     MAX_AMOUNT_PAISE,
     MIN_AMOUNT_PAISE,
     PAISE_PER_RUPEE,
-    amountPaiseSchema,
-    amountTextSchema,
+
     feeFor,
     formatRupees,
+    getAmountErrorReason,
     getCheckoutTotals,
     listNearbyAmounts,
     parseRupees,

@@ -1,6 +1,6 @@
 const { z } = require('zod');
 const { createFutureTimeSchema } = require('./eventSchemas');
-const { amountTextSchema } = require('./money');
+const { amountTextSchema } = require('./fieldSchemas');
 
 const MAX_OFFER_MESSAGE_LENGTH = 300;
 const MAX_PENDING_OFFERS = 100;

@@ -1,5 +1,6 @@
 const { z } = require('zod');
-const { createLineSchema, normaliseDigits } = require('./text');
+const { createLineSchema } = require('./fieldSchemas');
+const { normaliseDigits } = require('./text');
 
 const PAYOUT_METHODS = ['upi', 'bank'];
 

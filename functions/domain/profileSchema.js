@@ -1,7 +1,7 @@
 const { z } = require('zod');
 const { CATEGORIES } = require('./categories');
+const { createLineSchema } = require('./fieldSchemas');
 const { locationSchema } = require('./taskSchema');
-const { createLineSchema } = require('./text');
 
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 50;

@@ -15,7 +15,6 @@ function isReviewEditable(createdAtMs, nowMs) {
 }
 
 module.exports = {
-    MAX_COMMENT_LENGTH,
     MAX_STARS,
     REVIEW_EDIT_WINDOW_MS,
     isReviewEditable,

@@ -1,10 +1,13 @@
 const { z } = require('zod');
 const { CATEGORIES } = require('./categories');
 const { DAY_MS, HOUR_MS } = require('./durations');
+const {
+    amountPaiseSchema,
+    createLineSchema,
+    imageUrlsSchema,
+    voiceNoteSchema,
+} = require('./fieldSchemas');
 const { isInServiceArea } = require('./geo');
-const { imageUrlsSchema, voiceNoteSchema } = require('./media');
-const { amountPaiseSchema } = require('./money');
-const { createLineSchema } = require('./text');
 
 const TASK_MODES = ['in_person', 'online'];
 const MAX_TITLE_LENGTH = 80;
@@ -76,11 +79,8 @@ function createTaskSchema(getNow, fieldOverrides = {}) {
 }
 
 module.exports = {
-    MAX_ADDRESS_LENGTH,
     MAX_AREA_NAME_LENGTH,
     MAX_DEADLINE_OFFSET_MS,
-    MAX_DESCRIPTION_LENGTH,
-    MAX_TITLE_LENGTH,
     MIN_DEADLINE_OFFSET_MS,
     TASK_MODES,
     createTaskSchema,

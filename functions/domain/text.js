@@ -1,5 +1,3 @@
-const { z } = require('zod');
-
 // Code point of zero in each script that Indian keyboards offer; 1 to 9 follow it.
 const ZERO_CODE_POINTS = [
     0x0660, 0x06f0, 0x0966, 0x09e6, 0x0a66, 0x0ae6, 0x0b66, 0x0be6, 0x0c66, 0x0ce6, 0x0d66,
@@ -16,9 +14,13 @@ function toAsciiDigit(character) {
     return zero === undefined ? character : String(codePoint - zero);
 }
 
+function removeInvisibleCharacters(text) {
+    return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
 /** Converts the digits in `text` to ASCII and removes invisible characters and outer spaces. */
 function normaliseDigits(text) {
-    const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '');
+    const visibleText = removeInvisibleCharacters(text.normalize('NFKC'));
     return Array.from(visibleText, toAsciiDigit).join('').trim();
 }
 
@@ -26,16 +28,4 @@ function getFirstGrapheme(text) {
     return text.trim().match(FIRST_GRAPHEME)?.[0].toUpperCase() ?? '';
 }
 
-/** Creates a schema for one line of text. Invisible characters do not count towards `minLength`. */
-function createLineSchema({ minLength = 0, maxLength, tooShort, tooLong }) {
-    return z
-        .string()
-        .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-        .max(maxLength, tooLong)
-        .refine(
-            (text) => Array.from(text.replace(INVISIBLE_CHARACTERS, '').trim()).length >= minLength,
-            tooShort,
-        );
-}
-
-module.exports = { createLineSchema, getFirstGrapheme, normaliseDigits };
+module.exports = { getFirstGrapheme, normaliseDigits, removeInvisibleCharacters };

@@ -7,7 +7,7 @@ const {
     listRecords,
     runTransaction,
 } = require('../runtime/database');
-const { translate } = require('../runtime/translate');
+const { translateKey } = require('../runtime/translate');
 const { getService } = require('../services');
 const { getNoticeRef } = require('./notices');
 
@@ -29,8 +29,8 @@ async function sendPush(userId, notice, devices) {
     const { language } = await getRecord(getAccountRef(userId));
     const { deadTokens } = await getService('push').send({
         tokens: devices.map(({ token }) => token),
-        title: translate(language, 'pages:appName'),
-        body: translate(language, `notices:${notice.type}`, notice.values),
+        title: translateKey(language, 'pages:appName'),
+        body: translateKey(language, `notices:${notice.type}`, notice.values),
         collapseKey: notice.id,
         data: { userId, link: notice.link },
     });

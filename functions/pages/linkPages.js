@@ -1,16 +1,16 @@
-const { idSchema } = require('../domain/ids');
+const { idSchema } = require('../domain/fieldSchemas');
 const { formatInviteCode, inviteCodeSchema } = require('../domain/inviteCode');
 const { getEffectiveStatus } = require('../domain/taskStates');
 const { getRecord, getRef } = require('../runtime/database');
 const { getNow } = require('../runtime/time');
-const { translate } = require('../runtime/translate');
+const { translateKey } = require('../runtime/translate');
 const { getPageLanguage, sendPage } = require('./sendPage');
 
 function getPageText(request, pageKey, values) {
     const language = getPageLanguage(request);
     return {
-        title: translate(language, `pages:${pageKey}.title`, values),
-        summary: translate(language, `pages:${pageKey}.summary`, values),
+        title: translateKey(language, `pages:${pageKey}.title`, values),
+        summary: translateKey(language, `pages:${pageKey}.summary`, values),
     };
 }
 

@@ -2,7 +2,7 @@ const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const mustache = require('mustache');
 const { DEFAULT_LANGUAGE, LANGUAGES } = require('../domain/languages');
-const { translate } = require('../runtime/translate');
+const { translateKey } = require('../runtime/translate');
 const { getService } = require('../services');
 
 const TEMPLATE = readFileSync(path.join(__dirname, 'page.mustache'), 'utf8');
@@ -27,19 +27,19 @@ function sendPage(request, response, { appPath, ...content }) {
         mustache.render(TEMPLATE, {
             ...content,
             language,
-            appName: translate(language, 'pages:appName'),
+            appName: translateKey(language, 'pages:appName'),
             appLink: {
                 url: settings.get('APP_URL') + appPath,
-                label: translate(language, 'pages:openApp'),
+                label: translateKey(language, 'pages:openApp'),
             },
             storeLinks: [
                 {
                     url: settings.get('PLAY_STORE_URL'),
-                    label: translate(language, 'pages:playStore'),
+                    label: translateKey(language, 'pages:playStore'),
                 },
                 {
                     url: settings.get('APP_STORE_URL'),
-                    label: translate(language, 'pages:appStore'),
+                    label: translateKey(language, 'pages:appStore'),
                 },
             ],
         }),

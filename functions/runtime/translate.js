@@ -14,8 +14,8 @@ i18n.init({
 i18n.services.formatter.add('rupees', (paise) => formatRupees(paise));
 
 /** Returns the text of `key` ("namespace:key" in functions/locales) in `language`. */
-function translate(language, key, values = {}) {
+function translateKey(language, key, values = {}) {
     return i18n.t(key, { ...values, lng: language });
 }
 
-module.exports = { translate };
+module.exports = { translateKey };

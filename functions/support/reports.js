@@ -1,6 +1,7 @@
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
-const { getCompositeId, idSchema } = require('../domain/ids');
+const { idSchema } = require('../domain/fieldSchemas');
+const { getCompositeId } = require('../domain/ids');
 const { REPORT_SUBJECTS, reportSchema } = require('../domain/reportSchema');
 const { openCase } = require('../notices/supportCases');
 const { getRef, runTransaction } = require('../runtime/database');

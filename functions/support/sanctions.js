@@ -1,7 +1,7 @@
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
 const { statementSchema } = require('../domain/eventSchemas');
-const { idSchema } = require('../domain/ids');
+const { idSchema } = require('../domain/fieldSchemas');
 const { addNotice } = require('../notices/notices');
 const { openCase } = require('../notices/supportCases');
 const { getAccountRef, getCollection, getRef, runTransaction } = require('../runtime/database');

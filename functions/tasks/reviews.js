@@ -1,5 +1,6 @@
 const { RequestError } = require('../domain/RequestError');
-const { getCompositeId, idSchema } = require('../domain/ids');
+const { idSchema } = require('../domain/fieldSchemas');
+const { getCompositeId } = require('../domain/ids');
 const { isReviewEditable, reviewSchema } = require('../domain/reviewSchema');
 const { getTaskRole } = require('../domain/taskStates');
 const { addNotice } = require('../notices/notices');

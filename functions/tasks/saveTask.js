@@ -1,8 +1,8 @@
 const { isDeepStrictEqual } = require('node:util');
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
+const { idSchema } = require('../domain/fieldSchemas');
 const { getGeohashFields, publicPoint } = require('../domain/geo');
-const { idSchema } = require('../domain/ids');
 const { createTaskSchema } = require('../domain/taskSchema');
 const { assertOwnUploads, releaseUploads } = require('../media/uploads');
 const { getContactRef, getRef, runTransaction } = require('../runtime/database');

@@ -1,7 +1,7 @@
 const { z } = require('zod');
 const { RequestError } = require('../domain/RequestError');
 const { createEventSchemas } = require('../domain/eventSchemas');
-const { idSchema } = require('../domain/ids');
+const { idSchema } = require('../domain/fieldSchemas');
 const { getTaskRole } = require('../domain/taskStates');
 const { assertOwnUploads } = require('../media/uploads');
 const { getRef, runTransaction } = require('../runtime/database');

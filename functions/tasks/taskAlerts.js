@@ -17,7 +17,7 @@ const MAX_ALERTS_PER_TASK = 50;
 const MAX_CANDIDATES_PER_TASK = 150;
 const MAX_INVITATIONS_PER_TASK = 20;
 
-function wantsAlert({ id, home, alerts, blockedIds }, task, excludedIds) {
+function isAlertRecipient({ id, home, alerts, blockedIds }, task, excludedIds) {
     return (
         !excludedIds.includes(id) &&
         !blockedIds.includes(task.posterId) &&
@@ -36,7 +36,7 @@ async function selectSubscribers(task, excludedIds) {
             .limit(MAX_CANDIDATES_PER_TASK),
     );
     const selected = candidates
-        .filter((candidate) => wantsAlert(candidate, task, excludedIds))
+        .filter((candidate) => isAlertRecipient(candidate, task, excludedIds))
         .slice(0, MAX_ALERTS_PER_TASK);
     const examinedCount =
         selected.length < MAX_ALERTS_PER_TASK

@@ -31,19 +31,19 @@ function drawAmount({ random }) {
     return random.drawInteger(MIN_AMOUNT_PAISE, random.drawItem([30000, MAX_AMOUNT_PAISE]));
 }
 
-function drawTaskFields(world) {
-    const deadline = world.clock.now() + world.random.drawInteger(2, 240) * HOUR_MS;
-    return { budgetPaise: drawAmount(world), deadline };
+function drawTaskFields(state) {
+    const deadline = state.clock.now() + state.random.drawInteger(2, 240) * HOUR_MS;
+    return { budgetPaise: drawAmount(state), deadline };
 }
 
 async function addUser({ driver, users }, referrer) {
     users.push(await driver.createUser({ referrerId: referrer?.id }));
 }
 
-async function deleteAccount(world, user) {
-    await world.driver.callAction(user, 'deleteAccount');
-    world.users = world.users.filter((other) => other !== user);
-    await addUser(world);
+async function deleteAccount(state, user) {
+    await state.driver.callAction(user, 'deleteAccount');
+    state.users = state.users.filter((other) => other !== user);
+    await addUser(state);
 }
 
 async function savePayoutDetails({ driver, random }, user) {
@@ -58,23 +58,23 @@ async function savePayoutDetails({ driver, random }, user) {
     });
 }
 
-function makeOffer(world, task) {
-    const helper = world.random.drawItem(world.users.filter(({ id }) => id !== task.posterId));
+function makeOffer(state, task) {
+    const helper = state.random.drawItem(state.users.filter(({ id }) => id !== task.posterId));
     // An agreed time this near passes in most clock jumps, which allows a no-show.
-    const availableAt = world.random.drawBoolean(0.5)
-        ? new Date(world.clock.now() + 10 * MINUTE_MS)
+    const availableAt = state.random.drawBoolean(0.5)
+        ? new Date(state.clock.now() + 10 * MINUTE_MS)
         : null;
-    return world.driver.makeOffer(helper, task.id, { amountPaise: drawAmount(world), availableAt });
+    return state.driver.makeOffer(helper, task.id, { amountPaise: drawAmount(state), availableAt });
 }
 
-async function postTaskWithOffer(world, poster) {
-    const id = await world.driver.postTask(poster, drawTaskFields(world));
-    await makeOffer(world, { id, posterId: poster.id });
+async function postTaskWithOffer(state, poster) {
+    const id = await state.driver.postTask(poster, drawTaskFields(state));
+    await makeOffer(state, { id, posterId: poster.id });
 }
 
-function editTask(world, { id: taskId, posterId }) {
-    const task = world.driver.createTaskInput(drawTaskFields(world));
-    return world.driver.callAction({ id: posterId }, 'saveTask', { taskId, task });
+function editTask(state, { id: taskId, posterId }) {
+    const task = state.driver.createTaskInput(drawTaskFields(state));
+    return state.driver.callAction({ id: posterId }, 'saveTask', { taskId, task });
 }
 
 function withdrawOffer({ driver }, offer) {
@@ -85,24 +85,24 @@ function checkPayment({ driver }, { poster, paymentId }) {
     return driver.callAction(poster, 'checkPayment', { paymentId });
 }
 
-async function submitAttempt(world, checkout) {
-    const { driver, random } = world;
+async function submitAttempt(state, checkout) {
+    const { driver, random } = state;
     await driver.services.payments.submitAttempt({
         orderId: checkout.order.orderId,
-        amountPaise: random.drawBoolean(0.05) ? drawAmount(world) : checkout.order.amountPaise,
+        amountPaise: random.drawBoolean(0.05) ? drawAmount(state) : checkout.order.amountPaise,
         scenario: random.drawBoolean(0.6) ? 'pay' : random.drawItem(Object.keys(ATTEMPT_SCENARIOS)),
     });
     // Otherwise the app was killed before it could check.
     if (random.drawBoolean(0.75)) {
-        await checkPayment(world, checkout);
+        await checkPayment(state, checkout);
     }
 }
 
-async function runCheckout(world, { posterId, taskId, helperId, extraId, amountPaise }) {
+async function runCheckout(state, { posterId, taskId, helperId, extraId, amountPaise }) {
     const poster = { id: posterId };
     const { credits } = await getRecord(getAccountRef(posterId));
-    const useCredit = world.random.drawBoolean(credits > 0 ? 0.8 : 0.05);
-    const response = await world.driver.callAction(poster, 'startCheckout', {
+    const useCredit = state.random.drawBoolean(credits > 0 ? 0.8 : 0.05);
+    const response = await state.driver.callAction(poster, 'startCheckout', {
         taskId,
         helperId,
         extraId,
@@ -112,21 +112,21 @@ async function runCheckout(world, { posterId, taskId, helperId, extraId, amountP
     if (!response.order) {
         return;
     }
-    const checkout = { ...response, poster, openedAtMs: world.clock.now() };
-    world.checkouts.push(checkout);
+    const checkout = { ...response, poster, openedAtMs: state.clock.now() };
+    state.checkouts.push(checkout);
     // Otherwise the sheet stays open, for a later submitAttempt.
-    if (world.random.drawBoolean(0.8)) {
-        await submitAttempt(world, checkout);
+    if (state.random.drawBoolean(0.8)) {
+        await submitAttempt(state, checkout);
     }
 }
 
-function requestExtra(world, { id: taskId, helperId }) {
-    const details = { amountPaise: drawAmount(world), text: 'A new valve' };
-    return world.driver.sendEvent({ id: helperId }, taskId, 'requestExtra', details);
+function requestExtra(state, { id: taskId, helperId }) {
+    const details = { amountPaise: drawAmount(state), text: 'A new valve' };
+    return state.driver.sendEvent({ id: helperId }, taskId, 'requestExtra', details);
 }
 
-function payExtra(world, task) {
-    return runCheckout(world, { ...task, taskId: task.id, amountPaise: task.extraPaise });
+function payExtra(state, task) {
+    return runCheckout(state, { ...task, taskId: task.id, amountPaise: task.extraPaise });
 }
 
 /** Creates the `run` of a task event that one of `roles` sends. */
@@ -157,8 +157,8 @@ function changeFaults({ random }) {
 }
 
 /**
- * A step draws a row by `weight`, draws one of its `listTargets(world)`, if it has any, and calls
- * `run(world, target)`.
+ * A step draws a row by `weight`, draws one of its `listTargets(state)`, if it has any, and calls
+ * `run(state, target)`.
  */
 // prettier-ignore
 const ACTIONS = [

@@ -75,11 +75,11 @@ function createSimulator(projectId) {
     const driver = createDriver(createBackend({ clock, projectId }));
     const loggedErrors = captureUnexpectedErrors();
 
-    async function createWorld(seed) {
+    async function createState(seed) {
         await clearFirestore(projectId);
         clock.advance(START_TIME_MS - clock.now());
         const agent = await driver.createSupportAgent();
-        const world = {
+        const state = {
             driver,
             clock,
             agent,
@@ -87,10 +87,10 @@ function createSimulator(projectId) {
             users: [],
             checkouts: [],
         };
-        while (world.users.length < INITIAL_USER_COUNT) {
-            await addUser(world, world.users.at(-1));
+        while (state.users.length < INITIAL_USER_COUNT) {
+            await addUser(state, state.users.at(-1));
         }
-        return world;
+        return state;
     }
 
     async function readCheckedSnapshot() {
@@ -110,13 +110,13 @@ function createSimulator(projectId) {
 
     /** Runs `{ seed, episode, stepCount }` on empty data. Returns `{ counts }` or `{ failure }`. */
     async function runEpisode(options) {
-        const world = await createWorld(`${options.seed}:${options.episode}`);
+        const state = await createState(`${options.seed}:${options.episode}`);
         const steps = [];
         try {
             while (steps.length < options.stepCount) {
-                const step = await drawStep(world);
+                const step = await drawStep(state);
                 steps.push({ name: step.action.name });
-                steps.at(-1).outcome = await runStep(world, step);
+                steps.at(-1).outcome = await runStep(state, step);
                 if (steps.length % STEPS_PER_CHECK === 0) {
                     await readCheckedSnapshot();
                 }

@@ -11,23 +11,23 @@ const CRASH_POINTS = [
 ];
 
 /** Draws an action that has a target in the current state. */
-async function drawStep(world) {
+async function drawStep(state) {
     while (true) {
-        const action = world.random.drawWeightedItem(ACTIONS);
-        const targets = action.listTargets ? await action.listTargets(world) : [null];
+        const action = state.random.drawWeightedItem(ACTIONS);
+        const targets = action.listTargets ? await action.listTargets(state) : [null];
         if (targets.length > 0) {
-            return { action, target: world.random.drawItem(targets) };
+            return { action, target: state.random.drawItem(targets) };
         }
     }
 }
 
 /** Resolves to 'ok', 'crashed' or the reason of a refusal; rejects on an unnamed error. */
-async function runStep(world, { action, target }) {
-    const { driver, random } = world;
+async function runStep(state, { action, target }) {
+    const { driver, random } = state;
     const crashPoint = random.drawBoolean(CRASH_PROBABILITY) ? random.drawItem(CRASH_POINTS) : [];
     try {
         const hasCrashed = await runWithCrash(driver.services.payments, crashPoint, () =>
-            action.run(world, target),
+            action.run(state, target),
         );
         return hasCrashed ? 'crashed' : 'ok';
     } catch (error) {

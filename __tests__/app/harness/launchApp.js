@@ -104,6 +104,8 @@ export function launchScreen(path, options) {
 }
 
 /** Reports what the profile's listener reports once it has reached the server. */
-export function setServerReachable() {
-    return updateStore(useConnection, { isServerReachable: true });
+export async function setServerReachable() {
+    await updateStore(useConnection, { isServerReachable: true });
+    // A write that was in flight first ends the SDK's randomised backoff, and is then retried.
+    await advanceTime(3000);
 }

@@ -129,7 +129,7 @@ function createScenarios(driver) {
     }
 
     /** Records uses of the single-window limit `name` until one is left. */
-    function leaveOneUse(name, subjectId) {
+    function seedRateLimitCounter(name, subjectId) {
         const [{ maxCount }] = RATE_LIMITS[name];
         const useTimes = Array(maxCount - 1).fill(driver.services.clock.now());
         return getRef('rateLimits', `${name}_${subjectId}`).set({ useTimes });
@@ -147,7 +147,7 @@ function createScenarios(driver) {
         decideCase,
         getCase,
         grantCredit,
-        leaveOneUse,
+        seedRateLimitCounter,
         payExtra,
         registerDevice,
         saveTask,

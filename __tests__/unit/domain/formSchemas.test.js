@@ -3,7 +3,7 @@ const {
     MAX_STATEMENT_LENGTH,
     createEventSchemas,
 } = require('../../../functions/domain/eventSchemas');
-const { amountTextSchema } = require('../../../functions/domain/money');
+const { amountTextSchema } = require('../../../functions/domain/fieldSchemas');
 const { createOfferFormSchema } = require('../../../functions/domain/offerSchema');
 const { MAX_NAME_LENGTH, profileSchema } = require('../../../functions/domain/profileSchema');
 const { reportSchema } = require('../../../functions/domain/reportSchema');

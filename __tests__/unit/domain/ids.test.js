@@ -1,4 +1,5 @@
-const { getCompositeId, idSchema } = require('../../../functions/domain/ids');
+const { idSchema } = require('../../../functions/domain/fieldSchemas');
+const { getCompositeId } = require('../../../functions/domain/ids');
 
 test('a composite id is the task id, an underscore and the user id', () => {
     expect(getCompositeId(idSchema.parse('task1'), idSchema.parse('User1'))).toBe('task1_User1');

@@ -1,13 +1,15 @@
 const {
+    filesSchema,
+    imageUrlsSchema,
+    voiceNoteSchema,
+} = require('../../../functions/domain/fieldSchemas');
+const {
     MAX_FILE_COUNT,
     MAX_IMAGE_COUNT,
     MAX_VOICE_SECS,
     MEDIA_FORMATS,
-    filesSchema,
-    imageUrlsSchema,
     listUploadUrls,
     parseMediaUrl,
-    voiceNoteSchema,
 } = require('../../../functions/domain/media');
 
 const IMAGE_URL = 'https://media.example/user1/upload1.jpg';

@@ -1,7 +1,7 @@
 const fc = require('fast-check');
+const { amountTextSchema } = require('../../../functions/domain/fieldSchemas');
 const {
     MAX_AMOUNT_PAISE,
-    amountTextSchema,
     feeFor,
     formatRupees,
     getCheckoutTotals,
