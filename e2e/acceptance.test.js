@@ -126,7 +126,7 @@ test('check 6: a declined payment leaves the task open, and Retry works', async 
     await expect(getText(page, /Payment failed/)).toBeVisible();
     expect(await readRecord('tasks', taskId)).toMatchObject({ status: 'open' });
 
-    await tapButton(page, 'Retry');
+    await tapButton(page, 'Retry · ₹840');
     await tapButton(page, /Test card that pays/);
     await expect(getText(page, 'Assigned')).toBeVisible();
 });

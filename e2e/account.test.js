@@ -17,6 +17,19 @@ test('a wrong code shows an inline error', async ({ openApp, driver }) => {
     await expect(getText(page, /That code is not right/)).toBeVisible();
 });
 
+test('the first-run tour can be skipped, and is shown once', async ({ openApp, driver }) => {
+    const page = await openApp({ user: await driver.signUp(), settings: { hasSeenTour: false } });
+
+    await tapButton(page, 'Next');
+    await expect(getText(page, /Want to earn/)).toBeVisible();
+    await tapButton(page, 'Skip');
+
+    await expect(getButton(page, 'Skip')).toBeHidden();
+    expect(await page.evaluate(() => localStorage.getItem('sameep.settings'))).toContain(
+        '"hasSeenTour":true',
+    );
+});
+
 test('an active job blocks deletion, and is named', async ({ openApp, driver }) => {
     const { helper } = await createAssignedJob(driver);
 

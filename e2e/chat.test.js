@@ -186,16 +186,16 @@ test('a reported chat leads to a suspension, which the user sees and appeals', a
     await tapButton(page, 'Send to support');
     await expect(getText(page, /Support has your report/)).toBeVisible();
 
-    const desk = await openApp({
+    const supportPage = await openApp({
         user: await driver.signUp({ isSupport: true }),
         path: '/support',
     });
-    await tapTab(desk, 'Reports');
-    await tapButton(desk, /Harish/);
-    await expect(getText(desk, 'Tell me your OTP')).toBeVisible();
-    await tapRadio(desk, 'Suspend');
-    await fillField(desk, 'Reason', 'You asked a poster for a code.');
-    await tapAndConfirm(desk, 'Decide', 'Confirm');
+    await tapTab(supportPage, 'Reports');
+    await tapButton(supportPage, /Harish/);
+    await expect(getText(supportPage, 'Tell me your OTP')).toBeVisible();
+    await tapRadio(supportPage, 'Suspend');
+    await fillField(supportPage, 'Reason', 'You asked a poster for a code.');
+    await tapAndConfirm(supportPage, 'Decide', 'Confirm');
 
     const helperPage = await openApp({ user: helper });
     await tapButton(helperPage, 'See why');

@@ -19,7 +19,7 @@ test('while the bank is silent, Retry starts no second attempt', async ({ openAp
     const page = await openApp({ user: poster, path: checkoutPath });
     await payWithCard(page, /Slow bank/);
 
-    await Promise.all([page.waitForResponse('**/checkout'), tapButton(page, 'Retry')]);
+    await Promise.all([page.waitForResponse('**/checkout'), tapButton(page, 'Retry · ₹840')]);
     await expect(getText(page, /Your bank has not answered yet/)).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -80,17 +80,17 @@ for (const { decision, expectedEntry } of [
         await expect(getText(page, 'With support')).toBeVisible();
         await driver.sendEvent(helper, taskId, 'answerIssue', { text: 'It was dry when I left.' });
 
-        const desk = await openApp({
+        const supportPage = await openApp({
             user: await driver.signUp({ isSupport: true }),
             path: '/profile',
         });
-        await tapButton(desk, 'Support desk');
-        await tapButton(desk, new RegExp(decision));
-        await expect(getText(desk, 'The tap still leaks.')).toBeVisible();
-        await expect(getText(desk, 'It was dry when I left.')).toBeVisible();
-        await tapRadio(desk, decision);
-        await fillField(desk, 'Reason', 'We spoke to both sides.');
-        await tapAndConfirm(desk, 'Decide', 'Confirm');
+        await tapButton(supportPage, 'Support desk');
+        await tapButton(supportPage, new RegExp(decision));
+        await expect(getText(supportPage, 'The tap still leaks.')).toBeVisible();
+        await expect(getText(supportPage, 'It was dry when I left.')).toBeVisible();
+        await tapRadio(supportPage, decision);
+        await fillField(supportPage, 'Reason', 'We spoke to both sides.');
+        await tapAndConfirm(supportPage, 'Decide', 'Confirm');
 
         await expect(getText(page, expectedEntry)).toBeVisible();
         await expect(getText(page, 'We spoke to both sides.')).toBeVisible();

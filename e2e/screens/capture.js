@@ -18,7 +18,7 @@ function createSteps(page, language, directory) {
     const texts = require(`../../locales/${language}.json`);
     const t = (key) => key.split('.').reduce((group, name) => group[name], texts);
 
-    async function capture(name) {
+    async function captureScreen(name) {
         await page.getByRole('heading').first().waitFor();
         await expect(
             page.getByRole('progressbar', { name: t('common.loading') }).first(),
@@ -34,15 +34,15 @@ function createSteps(page, language, directory) {
 
     return {
         t,
-        capture,
-        tap: (key, role = 'button') =>
+        captureScreen,
+        tapControl: (key, role = 'button') =>
             page
                 .getByRole(role, { name: t(key), exact: true })
                 .last()
                 .click(),
-        async open(appPath, name) {
+        async openScreen(appPath, name) {
             await page.goto(appPath);
-            await capture(name);
+            await captureScreen(name);
         },
     };
 }
