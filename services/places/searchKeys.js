@@ -1,4 +1,4 @@
-import { transliterate } from './transliterate';
+import { transliterateText } from './transliterate';
 
 // Latin diacritics, the nukta and zero-width joiners, which people type inconsistently.
 const OPTIONAL_MARKS = /[\u0300-\u036f]|\u093c|\u200c|\u200d/g;
@@ -29,7 +29,7 @@ export function splitWords(text) {
 
 /** Returns a key shared by the spellings of a name in all three scripts. Takes splitWords() output. */
 export function createPhoneticKey(spelling) {
-    return transliterate(spelling)
+    return transliterateText(spelling)
         .replace(VARIABLE_SPELLINGS, (letters) => EQUIVALENT_SPELLINGS[letters])
         .replace(UNRELIABLE_LETTERS, '')
         .replace(REPEATED_LETTERS, '$1');

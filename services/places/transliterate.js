@@ -38,7 +38,7 @@ const SOUND_BY_CHARACTER = new Map(
 );
 
 /** Converts Devanagari and Telugu in NFD `text` to approximate Latin, for matching only. */
-export function transliterate(text) {
+export function transliterateText(text) {
     return text
         .replace(FINAL_TELUGU_ANUSVARA, 'm')
         .replace(TELUGU_CHARACTERS, (character) =>
