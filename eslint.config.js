@@ -52,7 +52,7 @@ module.exports = defineConfig([
             'no-shadow': 'error',
             'prefer-const': 'error',
             'import/named': 'error',
-            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
             'import/no-restricted-paths': ['error', { zones: importZones }],
         },
     },

@@ -28,6 +28,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+    // The default leaves one core free, which on two cores runs every file in sequence.
+    maxWorkers: '100%',
     testTimeout: 30000,
     projects: [
         {

@@ -41,7 +41,12 @@ test('a brief press gives a hint, and the tap alternative records', async ({ ope
 });
 
 test('a denied microphone hides the record button behind a hint', async ({ openApp, driver }) => {
-    const page = await openApp({ user: await driver.signUp(), path: '/post', permissions: [] });
+    const page = await openApp({ user: await driver.signUp(), path: '/post' });
+    // The browser's fake prompt always grants the microphone.
+    await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () =>
+            Promise.reject(new DOMException('', 'NotAllowedError'));
+    });
 
     await tapButton(page, 'Tap to record');
 

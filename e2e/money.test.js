@@ -125,7 +125,7 @@ test('changing payout details takes a fresh code', async ({ openApp, driver }) =
     await fillField(page, 'IFSC', 'sbinO001234');
     await tapButton(page, 'Send code');
     await expect(getText(page, 'Enter the code')).toBeVisible();
-    await enterCodeFromSms(page, user.phone);
+    await enterCodeFromSms(page, user.phone, 'earnings');
 
     await expect(getButton(page, 'Payout details SBIN ••••9012')).toBeVisible();
 });

@@ -16,6 +16,8 @@ const { createRandomId } = require('../../functions/runtime/randomId');
 const { refreshAlertSubscription } = require('../../functions/tasks/alertSubscriptions');
 const { AREAS } = require('../sample/areas');
 
+const IDLE_TRIGGERS = { offerWritten: { run() {} }, messageCreated: { run() {} } };
+
 function createPhoneNumber() {
     return `98${randomInt(1e7, 1e8)}`;
 }
@@ -27,9 +29,13 @@ async function captureChange(ref, write) {
     return { before, after: await ref.get() };
 }
 
-/** Creates the steps that users take, on top of a backend from createBackend(). */
-function createDriver(backend) {
-    const { callAction, functions, services } = backend;
+/**
+ * Creates the steps that users take, on top of a backend from createBackend(). Pass
+ * `runsTriggers: false` when the Functions emulator runs the triggers itself.
+ */
+function createDriver(backend, { runsTriggers = true } = {}) {
+    const { callAction, services } = backend;
+    const functions = runsTriggers ? backend.functions : IDLE_TRIGGERS;
 
     async function getLatestCode(phone) {
         const [message] = await services.sms.listSentTo(parseMobile(phone));

@@ -31,7 +31,14 @@ async function assertPortFree(port, serviceName) {
 }
 
 function findChromium() {
-    const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
+    // The headless shell opens a new context much faster than the full browser.
+    const candidates = [
+        process.env.CHROMIUM_PATH,
+        'chromium-headless-shell',
+        'chromium',
+        'chromium-browser',
+        'google-chrome',
+    ];
     const executablePath = candidates
         .map((name) => name && which.sync(name, { nothrow: true }))
         .find(Boolean);

@@ -3,7 +3,12 @@ const { findChromium } = require('../../dev/launcher/prerequisites');
 
 const LAUNCH_OPTIONS = {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+    args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--disable-gpu',
+        '--disable-quic',
+    ],
 };
 
 const PHONE_OPTIONS = {

@@ -5,7 +5,7 @@ const { PORTS } = require('../../dev/endpoints');
 const { createFileClock } = require('../../dev/functions/fakeClock');
 const { DEFAULT_FAULTS, setFaults } = require('../../dev/functions/faults');
 const { getStateDirectory } = require('../../dev/launcher/paths');
-const { createPhoneContext } = require('./phones');
+const { closePhoneContext, createPhoneContext } = require('./phones');
 
 // Chromium logs every refused or dropped request, and Firestore logs going offline. Tests cause
 // both on purpose, and neither comes from the app's code.
@@ -25,7 +25,9 @@ const test = baseTest.extend({
         // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
         async ({}, provide) => {
             await provide(
-                createDriver(createBackend({ clock: createFileClock(getStateDirectory()) })),
+                createDriver(createBackend({ clock: createFileClock(getStateDirectory()) }), {
+                    runsTriggers: false,
+                }),
             );
         },
         { scope: 'worker' },
@@ -50,7 +52,7 @@ const test = baseTest.extend({
             await Promise.all([page.waitForResponse('**/devTools'), page.goto(path)]);
             return page;
         });
-        await Promise.all(contexts.map((context) => context.close()));
+        await Promise.all(contexts.map(closePhoneContext));
         expect(consoleErrors).toEqual([]);
     },
 });

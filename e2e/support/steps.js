@@ -36,10 +36,10 @@ async function tapAndConfirm(page, buttonName, confirmName) {
 }
 
 /** Reads the code from the dev panel, as a developer does. */
-async function enterCodeFromSms(page, phone) {
+async function enterCodeFromSms(page, phone, textPart = 'sign-in') {
     await tapButton(page, /Dev tools/);
     const sms = await page
-        .getByText(new RegExp(`${phone}: \\d{6}`))
+        .getByText(new RegExp(`${phone}: \\d{6}.*${textPart}`))
         .first()
         .innerText();
     await tapButton(page, /Dev tools/);
