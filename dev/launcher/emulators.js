@@ -13,8 +13,6 @@ const EMULATOR_ENV = {
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
     // Without a cap, the emulator starts one process for each concurrent call.
     FUNCTIONS_EMULATOR_PARALLEL: '4',
-    // On a small machine, the JVM's optimising compiler costs more than it saves.
-    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
 function getEmulatorLogPath() {

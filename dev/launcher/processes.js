@@ -51,6 +51,9 @@ function stopProcesses() {
 }
 
 async function handleStopSignal() {
+    if (!isInterrupted) {
+        console.log('\nStopping. The emulators can take a minute if a function is starting.');
+    }
     isInterrupted = true;
     await stopProcesses();
     process.exit(130);

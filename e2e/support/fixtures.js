@@ -1,3 +1,4 @@
+const { setTimeout: sleep } = require('node:timers/promises');
 const { expect, test: baseTest } = require('@playwright/test');
 const { createBackend } = require('../../dev/backend/createBackend');
 const { createDriver } = require('../../dev/backend/createDriver');
@@ -5,7 +6,10 @@ const { PORTS } = require('../../dev/endpoints');
 const { createFileClock } = require('../../dev/functions/fakeClock');
 const { DEFAULT_FAULTS, setFaults } = require('../../dev/functions/faults');
 const { getStateDirectory } = require('../../dev/launcher/paths');
-const { closePhoneContext, createPhoneContext } = require('./phones');
+const { getCollection, getRef, listRecords } = require('../../functions/runtime/database');
+const { createPhoneContext } = require('./phones');
+
+const SIGN_OUT_DELAY_MS = 400;
 
 // Chromium logs every refused or dropped request, and Firestore logs going offline. Tests cause
 // both on purpose, and neither comes from the app's code.
@@ -17,6 +21,14 @@ function isTransportLog(message) {
             (isBackendRequest || text.includes('ERR_INTERNET_DISCONNECTED'))) ||
         text.includes('Could not reach Cloud Firestore backend')
     );
+}
+
+// The emulator keeps a closed page's listeners and reruns their queries on every write, which
+// slows each later test. Marking the users as deleted signs the pages out and ends the listeners.
+async function signOutAllUsers() {
+    const users = await listRecords(getCollection('users').where('deleted', '==', false));
+    await Promise.all(users.map(({ id }) => getRef('users', id).update({ deleted: true })));
+    await sleep(SIGN_OUT_DELAY_MS);
 }
 
 const test = baseTest.extend({
@@ -34,7 +46,7 @@ const test = baseTest.extend({
     ],
 
     /** Opens the app on a new phone and returns its page. A console error fails the test. */
-    async openApp({ browser, driver }, provide) {
+    async openApp({ browser, driver }, provide, testInfo) {
         const contexts = [];
         const consoleErrors = [];
         await setFaults(DEFAULT_FAULTS);
@@ -52,8 +64,13 @@ const test = baseTest.extend({
             await Promise.all([page.waitForResponse('**/devTools'), page.goto(path)]);
             return page;
         });
-        await Promise.all(contexts.map(closePhoneContext));
-        expect(consoleErrors).toEqual([]);
+        const errorsDuringTest = [...consoleErrors];
+        // The screenshot tours share the sample users.
+        if (testInfo.project.name === 'e2e') {
+            await signOutAllUsers();
+        }
+        await Promise.all(contexts.map((context) => context.close()));
+        expect(errorsDuringTest).toEqual([]);
     },
 });
 
