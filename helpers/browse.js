@@ -34,7 +34,7 @@ function matchesSearch(task, { mode, origin, radiusKm }) {
 }
 
 /** Returns `{ items, cursor, readCount }` with at least 20 tasks, unless the results end. */
-export async function fetchBrowsePage(search, startCursor) {
+export async function fetchBrowsePage(search, startCursor, fetchSourcePage = fetchPage) {
     const source = getSearchSource(search);
     const items = [];
     let cursor = startCursor;
@@ -42,7 +42,7 @@ export async function fetchBrowsePage(search, startCursor) {
     do {
         const missingCount = CARDS_PER_PAGE - items.length;
         const pageSize = Math.max(MIN_QUERY_SIZE, Math.ceil(missingCount * OVERFETCH_FACTOR));
-        const page = await fetchPage({ ...source, pageSize }, cursor);
+        const page = await fetchSourcePage({ ...source, pageSize }, cursor);
         items.push(...page.items.filter((task) => matchesSearch(task, search)));
         readCount += page.items.length;
         cursor = page.cursor;
