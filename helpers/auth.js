@@ -31,7 +31,7 @@ export function listenToUserId(onChange) {
 export async function fetchHasSupportRole() {
     const { auth } = getService('firebase');
     await auth.authStateReady();
-    // Forces a refresh, because a role granted since the last token is not in it.
-    const { claims } = await auth.currentUser.getIdTokenResult(true);
+    // A forced refresh would restart every Firestore listener, which reads its documents again.
+    const { claims } = await auth.currentUser.getIdTokenResult();
     return claims.support === true;
 }

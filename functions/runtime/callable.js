@@ -32,6 +32,12 @@ function parseInput(schema, input) {
     return result.data;
 }
 
+// Unlike getUser, getUsers does not throw for a deleted user.
+async function fetchHasSupportRole(userId) {
+    const { users } = await getAuth().getUsers([{ uid: userId }]);
+    return users[0]?.customClaims?.support === true;
+}
+
 /**
  * `access` is 'public' (anyone), 'signedIn' (also a suspended user), 'active' or 'support'.
  * An ID token outlives a deletion, suspension or revoked role, so the current state is read.
@@ -40,14 +46,20 @@ async function authoriseCaller(userId, access) {
     if (access === 'public') {
         return;
     }
-    const user = userId && (await getRecord(getRef('users', userId)));
+    if (!userId) {
+        throw new RequestError('signedOut');
+    }
+    const [user, isRoleSufficient] = await Promise.all([
+        getRecord(getRef('users', userId)),
+        access !== 'support' || fetchHasSupportRole(userId),
+    ]);
     if (!user || user.deleted) {
         throw new RequestError('signedOut');
     }
     if (access !== 'signedIn' && user.suspended) {
         throw new RequestError('accountSuspended');
     }
-    if (access === 'support' && !(await getAuth().getUser(userId)).customClaims?.support) {
+    if (!isRoleSufficient) {
         throw new RequestError('notAllowed');
     }
 }

@@ -1,3 +1,4 @@
+const DataLoader = require('dataloader');
 const { GrpcStatus, Timestamp, getFirestore } = require('firebase-admin/firestore');
 
 const PAGE_SIZE = 100;
@@ -76,9 +77,13 @@ function rethrowQueryError(error) {
 function runTransaction(callback) {
     return getFirestore().runTransaction(async (transaction) => {
         const writes = [];
+        // Concurrent reads share one round trip, and a document is fetched once.
+        const documentLoader = new DataLoader((refs) => transaction.getAll(...refs), {
+            cacheKeyFn: (ref) => ref.path,
+        });
         const runQuery = (query) => transaction.get(query).catch(rethrowQueryError);
         const result = await callback({
-            get: async (ref) => toRecord(await transaction.get(ref)),
+            get: async (ref) => toRecord(await documentLoader.load(ref)),
             list: async (query) => (await runQuery(query)).docs.map(toRecord),
             count: async (query) => (await runQuery(query.count())).data().count,
             set: (ref, fields) => writes.push(() => transaction.set(ref, fields)),
