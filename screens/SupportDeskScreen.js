@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ChipGroup from '../components/forms/ChipGroup';
 import MoneyCard from '../components/money/MoneyCard';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
-import SegmentedTabs from '../components/ui/SegmentedTabs';
 import { SUPPORT_QUEUES } from '../functions/domain/supportCases';
 import { fetchCasePage } from '../helpers/support';
 import useFetchedList from '../hooks/useFetchedList';
@@ -20,19 +20,19 @@ export default function SupportDeskScreen({ navigation }) {
                 list={cases}
                 onRefresh={cases.retry}
                 header={
-                    <SegmentedTabs
+                    <ChipGroup
                         values={SUPPORT_QUEUES}
                         value={queue}
                         getLabel={(name) => t(`support.queues.${name}`)}
                         onChange={setQueue}
                     />
                 }
-                renderItem={({ id, kind, title, amountPaise, createdAt }) => (
+                renderItem={({ id, kind, title, amountPaise, sanctionAction, createdAt }) => (
                     <MoneyCard
                         title={title}
                         amountPaise={amountPaise}
                         timeMs={createdAt}
-                        statusLabel={t(`support.kinds.${kind}`)}
+                        statusLabel={t(`support.kinds.${kind}`, { context: sanctionAction })}
                         tone="attention"
                         onPress={() => navigation.navigate('SupportCase', { caseId: id })}
                     />

@@ -208,9 +208,9 @@ describe('an appeal', () => {
     });
 
     test.each([
-        ['restore', 'lifted', false],
-        ['uphold', 'upheld', true],
-    ])('answered with %s is %s', async (decision, status, suspended) => {
+        ['restore', 'lifted', false, 'sanctionLifted'],
+        ['uphold', 'upheld', true, 'appealAnswered'],
+    ])('answered with %s is %s', async (decision, status, suspended, noticeType) => {
         await decideAppeal(user, sanction, decision);
         expect(await listDocuments('users', user.id, 'sanctions')).toMatchObject([
             { status, answerText: DECISION_TEXT },
@@ -219,7 +219,7 @@ describe('an appeal', () => {
             suspended,
             suspensionId: suspended ? sanction.id : null,
         });
-        expect(await listNotices(user, 'appealAnswered')).toHaveLength(1);
+        expect(await listNotices(user, noticeType)).toHaveLength(1);
     });
 
     test('is allowed once', async () => {
@@ -229,5 +229,47 @@ describe('an appeal', () => {
 
     test("of another user's sanction is refused", async () => {
         await expectRefusal(submitAppeal(await driver.createUser(), sanction), 'notAllowed');
+    });
+});
+
+describe('the sanctions queue', () => {
+    let user;
+    let sanction;
+
+    async function listCaseIds() {
+        const agent = await driver.createSupportAgent();
+        const { items } = await driver.callAction(agent, 'listCases', { queue: 'sanctions' });
+        return items.map(({ id }) => id);
+    }
+
+    beforeEach(async () => {
+        user = await driver.createUser();
+        sanction = await createSanction(user, 'suspend');
+    });
+
+    test('lists the newest sanction first', async () => {
+        const warning = await createSanction(user, 'warn');
+        expect(await listCaseIds()).toEqual([`sanction_${warning.id}`, `sanction_${sanction.id}`]);
+    });
+
+    test('lets support lift a sanction that was not appealed', async () => {
+        await driver.decideCase(`sanction_${sanction.id}`, 'restore');
+        expect(await getSuspension(user)).toEqual({ suspended: false, suspensionId: null });
+        expect(await listNotices(user, 'sanctionLifted')).toHaveLength(1);
+    });
+
+    test('omits a sanction while its appeal is open', async () => {
+        await submitAppeal(user, sanction);
+        expect(await listCaseIds()).toEqual([]);
+    });
+
+    test('lists a sanction again once it is upheld', async () => {
+        await decideAppeal(user, sanction, 'uphold');
+        expect(await listCaseIds()).toEqual([`sanction_${sanction.id}`]);
+    });
+
+    test('omits the sanction of a deleted user', async () => {
+        await driver.callAction(user, 'deleteAccount');
+        expect(await listCaseIds()).toEqual([]);
     });
 });

@@ -39,10 +39,10 @@ function getPartyRole({ targetId, partyIds, task }, userId) {
 }
 
 function CaseSummary({
-    supportCase: { kind, amountPaise, contactPhone, reason, text, sanctionText },
+    supportCase: { kind, amountPaise, contactPhone, reason, text, sanctionAction, sanctionText },
 }) {
     const { t } = useTranslation();
-    const label = t(`support.kinds.${kind}`);
+    const label = t(`support.kinds.${kind}`, { context: sanctionAction });
     return (
         <Card>
             {amountPaise ? (

@@ -51,6 +51,12 @@ function eraseOffer(offer) {
     });
 }
 
+// The title of a case with a target is that user's name.
+function eraseCaseTarget({ id, kind }) {
+    const statusChange = kind === 'sanction' ? { status: 'closed' } : {};
+    return getRef('supportCases', id).update({ title: '', ...statusChange });
+}
+
 function escalateUnpaidTransfers(userId, contactPhone) {
     const unpaidQuery = getCollection('transfers')
         .where('userId', '==', userId)
@@ -83,9 +89,9 @@ async function eraseAccount(userId) {
     await forEachRecord(getCollection('tasks').where('helperId', '==', userId), (task) =>
         getContactRef(task.id).update({ helperPhone: null }),
     );
-    // The title of a report or appeal is the name of its target.
-    await forEachRecord(getCollection('supportCases').where('targetId', '==', userId), ({ id }) =>
-        getRef('supportCases', id).update({ title: '' }),
+    await forEachRecord(
+        getCollection('supportCases').where('targetId', '==', userId),
+        eraseCaseTarget,
     );
     if (phone) {
         await escalateUnpaidTransfers(userId, phone);

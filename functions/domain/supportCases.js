@@ -4,6 +4,7 @@ const QUEUE_BY_CASE_KIND = {
     chargeback: 'money',
     report: 'reports',
     appeal: 'reports',
+    sanction: 'sanctions',
 };
 const SUPPORT_QUEUES = [...new Set(Object.values(QUEUE_BY_CASE_KIND))];
 const DECISIONS_BY_CASE_KIND = {
@@ -12,6 +13,7 @@ const DECISIONS_BY_CASE_KIND = {
     chargeback: ['dismiss'],
     report: ['hide', 'warn', 'suspend', 'dismiss'],
     appeal: ['restore', 'uphold'],
+    sanction: ['restore'],
 };
 
 module.exports = { DECISIONS_BY_CASE_KIND, QUEUE_BY_CASE_KIND, SUPPORT_QUEUES };

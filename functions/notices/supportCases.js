@@ -7,17 +7,9 @@ function getCaseRef(kind, subjectId) {
     return getRef('supportCases', `${kind}_${subjectId}`);
 }
 
-/**
- * Puts a subject in support's queue and mails support; an open case only takes the new fields.
- * `fields` holds `title`, `partyIds` (who may not handle it) and whatever the kind needs.
- */
-async function openCase(transaction, kind, subjectId, fields) {
-    const caseRef = getCaseRef(kind, subjectId);
-    if ((await transaction.get(caseRef))?.status === 'open') {
-        transaction.update(caseRef, fields);
-        return;
-    }
-    transaction.set(caseRef, {
+/** `fields` holds `title`, `partyIds` (who may not handle the case) and whatever `kind` needs. */
+function createCase(transaction, kind, subjectId, fields) {
+    transaction.set(getCaseRef(kind, subjectId), {
         ...fields,
         kind,
         subjectId,
@@ -25,6 +17,16 @@ async function openCase(transaction, kind, subjectId, fields) {
         status: 'open',
         createdAt: getNow(),
     });
+}
+
+/** Creates a case and mails support. A case that is already open only takes the new `fields`. */
+async function openCase(transaction, kind, subjectId, fields) {
+    const caseRef = getCaseRef(kind, subjectId);
+    if ((await transaction.get(caseRef))?.status === 'open') {
+        transaction.update(caseRef, fields);
+        return;
+    }
+    createCase(transaction, kind, subjectId, fields);
     await queueSupportMail(transaction, { templateKey: kind, variables: { caseId: caseRef.id } });
 }
 
@@ -35,4 +37,4 @@ async function closeCase(transaction, kind, subjectId) {
     }
 }
 
-module.exports = { closeCase, openCase };
+module.exports = { closeCase, createCase, openCase };

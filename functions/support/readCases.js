@@ -22,12 +22,14 @@ function toResponse(record) {
     return Object.fromEntries(fields);
 }
 
-/** Returns a page of open cases, oldest first, without those that the caller is a party to. */
+/** Returns a page of open cases, without those that the caller is a party to. */
 async function listCases({ queue, cursor }, { userId }) {
+    // A sanction waits for no decision, and a recent one is the likeliest to be lifted.
+    const direction = queue === 'sanctions' ? 'desc' : 'asc';
     const query = getCollection('supportCases')
         .where('queue', '==', queue)
         .where('status', '==', 'open')
-        .orderBy('createdAt')
+        .orderBy('createdAt', direction)
         .limit(PAGE_SIZE);
     const cursorSnapshot = cursor && (await getRef('supportCases', cursor).get());
     const [cases] = await Promise.all([

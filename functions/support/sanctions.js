@@ -3,7 +3,7 @@ const { RequestError } = require('../domain/RequestError');
 const { statementSchema } = require('../domain/eventSchemas');
 const { idSchema } = require('../domain/fieldSchemas');
 const { addNotice } = require('../notices/notices');
-const { openCase } = require('../notices/supportCases');
+const { closeCase, createCase, openCase } = require('../notices/supportCases');
 const { getAccountRef, getCollection, getRef, runTransaction } = require('../runtime/database');
 const { createRandomId } = require('../runtime/randomId');
 const { getNow } = require('../runtime/time');
@@ -14,24 +14,37 @@ function getSanctionRef(userId, sanctionId) {
     return getRef('users', userId, 'sanctions', sanctionId);
 }
 
-/** Records what support did to `userId` and why, and tells them. Returns the sanction's id. */
-function createSanction(
-    transaction,
-    userId,
-    { action, text, hiddenTaskIds = [], hiddenReviewId = null },
-) {
+/** Returns the fields that the case of a sanction shares with that of its appeal. */
+function getCaseFields({ targetId, title }, sanction) {
+    return {
+        title,
+        targetId,
+        partyIds: [targetId],
+        taskId: sanction.hiddenTaskIds[0] ?? null,
+        reviewId: sanction.hiddenReviewId,
+        sanctionAction: sanction.action,
+        sanctionText: sanction.text,
+    };
+}
+
+/**
+ * Records what support did to the target of `reportCase` and why, and tells them. Until it is
+ * lifted, a sanction has exactly one open case: its own or its appeal's. Returns its id.
+ */
+function createSanction(transaction, reportCase, fields) {
     const sanctionId = createRandomId();
-    transaction.set(getSanctionRef(userId, sanctionId), {
-        action,
-        text,
-        hiddenTaskIds,
-        hiddenReviewId,
+    const sanction = {
+        hiddenTaskIds: [],
+        hiddenReviewId: null,
+        ...fields,
         status: 'active',
         createdAt: getNow(),
-    });
-    addNotice(transaction, userId, {
+    };
+    transaction.set(getSanctionRef(reportCase.targetId, sanctionId), sanction);
+    createCase(transaction, 'sanction', sanctionId, getCaseFields(reportCase, sanction));
+    addNotice(transaction, reportCase.targetId, {
         type: 'sanction',
-        values: { context: action },
+        values: { context: sanction.action },
         link: `sanction/${sanctionId}`,
     });
     return sanctionId;
@@ -42,17 +55,18 @@ function setSuspension(transaction, userId, suspensionId) {
     transaction.update(getAccountRef(userId), { suspensionId });
 }
 
-function warnUser(transaction, { targetId }, text) {
-    createSanction(transaction, targetId, { action: 'warn', text });
+function warnUser(transaction, reportCase, text) {
+    createSanction(transaction, reportCase, { action: 'warn', text });
 }
 
-async function hideContent(transaction, { targetId, subject, taskId, reviewId }, text) {
+async function hideContent(transaction, reportCase, text) {
+    const { subject, taskId, reviewId } = reportCase;
     if (subject === 'review') {
         if ((await transaction.get(getRef('reviews', reviewId))).isHidden) {
             throw new RequestError('nothingToHide');
         }
         await setReviewHidden(transaction, reviewId, true);
-        createSanction(transaction, targetId, { action: 'hide', text, hiddenReviewId: reviewId });
+        createSanction(transaction, reportCase, { action: 'hide', text, hiddenReviewId: reviewId });
         return;
     }
     const task = subject === 'task' ? await transaction.get(getRef('tasks', taskId)) : null;
@@ -60,11 +74,12 @@ async function hideContent(transaction, { targetId, subject, taskId, reviewId },
         throw new RequestError('nothingToHide');
     }
     await applyTaskEvent(transaction, task, { event: 'hide', role: 'support' });
-    createSanction(transaction, targetId, { action: 'hide', text, hiddenTaskIds: [taskId] });
+    createSanction(transaction, reportCase, { action: 'hide', text, hiddenTaskIds: [taskId] });
 }
 
 // Jobs that hold money, and money already earned, are left as they are.
-async function suspendUser(transaction, { targetId }, text) {
+async function suspendUser(transaction, reportCase, text) {
+    const { targetId } = reportCase;
     const openTasks = await transaction.list(
         getCollection('tasks').where('posterId', '==', targetId).where('status', '==', 'open'),
     );
@@ -75,17 +90,24 @@ async function suspendUser(transaction, { targetId }, text) {
     setSuspension(
         transaction,
         targetId,
-        createSanction(transaction, targetId, { action: 'suspend', text, hiddenTaskIds }),
+        createSanction(transaction, reportCase, { action: 'suspend', text, hiddenTaskIds }),
     );
 }
 
-function answerAppeal(transaction, { targetId, subjectId: sanctionId }, status, answerText) {
+function recordOutcome(transaction, { targetId, subjectId: sanctionId }, status, answerText) {
     transaction.update(getSanctionRef(targetId, sanctionId), { status, answerText });
-    addNotice(transaction, targetId, { type: 'appealAnswered', link: `sanction/${sanctionId}` });
+    addNotice(transaction, targetId, {
+        type: status === 'lifted' ? 'sanctionLifted' : 'appealAnswered',
+        link: `sanction/${sanctionId}`,
+    });
 }
 
-function upholdSanction(transaction, appealCase, text) {
-    answerAppeal(transaction, appealCase, 'upheld', text);
+async function upholdSanction(transaction, appealCase, text) {
+    const sanction = await transaction.get(
+        getSanctionRef(appealCase.targetId, appealCase.subjectId),
+    );
+    createCase(transaction, 'sanction', sanction.id, getCaseFields(appealCase, sanction));
+    recordOutcome(transaction, appealCase, 'upheld', text);
 }
 
 async function findOtherSuspension(transaction, userId, sanctionId) {
@@ -102,8 +124,8 @@ async function restoreTasks(transaction, taskIds) {
     }
 }
 
-async function liftSanction(transaction, appealCase, text) {
-    const { targetId, subjectId: sanctionId } = appealCase;
+async function liftSanction(transaction, supportCase, text) {
+    const { targetId, subjectId: sanctionId } = supportCase;
     const [sanction, user, otherSuspension] = await Promise.all([
         transaction.get(getSanctionRef(targetId, sanctionId)),
         transaction.get(getRef('users', targetId)),
@@ -123,7 +145,7 @@ async function liftSanction(transaction, appealCase, text) {
     if (sanction.action === 'suspend') {
         setSuspension(transaction, targetId, otherSuspension?.id ?? null);
     }
-    answerAppeal(transaction, appealCase, 'lifted', text);
+    recordOutcome(transaction, supportCase, 'lifted', text);
 }
 
 function submitAppeal({ sanctionId, text }, { userId }) {
@@ -136,13 +158,9 @@ function submitAppeal({ sanctionId, text }, { userId }) {
             throw new RequestError(sanction ? 'alreadyAppealed' : 'notAllowed');
         }
         transaction.update(getSanctionRef(userId, sanctionId), { status: 'appealed' });
+        await closeCase(transaction, 'sanction', sanctionId);
         await openCase(transaction, 'appeal', sanctionId, {
-            title: user.name,
-            partyIds: [userId],
-            targetId: userId,
-            taskId: sanction.hiddenTaskIds[0] ?? null,
-            reviewId: sanction.hiddenReviewId,
-            sanctionText: sanction.text,
+            ...getCaseFields({ targetId: userId, title: user.name }, sanction),
             text,
         });
     });
