@@ -20,9 +20,16 @@ service cloud.firestore {
             return isUser(userId) && !getData('users', userId).suspended;
         }
 
+        function isUnmuted(userId, muteField) {
+            return getData('users', userId).get(muteField, request.time) <= request.time;
+        }
+
         function canWriteAs(userId) {
-            return isActiveUser(userId)
-                && getData('users', userId).get('mutedUntil', request.time) <= request.time;
+            return isActiveUser(userId) && isUnmuted(userId, 'mutedUntil');
+        }
+
+        function canChangeSettings(userId) {
+            return isUser(userId) && isUnmuted(userId, 'settingsMutedUntil');
         }
 
         function hasBlocked(userId, otherId) {
@@ -103,6 +110,7 @@ service cloud.firestore {
             // A deleted user reads their own profile, which tells their other devices to sign out.
             allow get: if request.auth.uid == userId || isSignedIn();
             allow update: if isActiveUser(userId)
+                && canChangeSettings(userId)
                 && changesOnly(['name', 'photoUrl', 'skills'])
                 && isValidProfile(request.resource.data);
 
@@ -128,20 +136,20 @@ service cloud.firestore {
                 }
 
                 allow get: if isUser(userId);
-                allow update: if isUser(userId)
+                allow update: if canChangeSettings(userId)
                     && changesOnly(['language'])
                     && request.resource.data.language in ['en', 'hi', 'te'];
-                allow update: if isUser(userId)
+                allow update: if canChangeSettings(userId)
                     && changesOnly(['homeLat', 'homeLng', 'homeLabel', 'homeNames'])
                     && isValidHome(request.resource.data);
-                allow update: if isUser(userId)
+                allow update: if canChangeSettings(userId)
                     && changesOnly(['alerts'])
                     && isValidAlerts(request.resource.data.alerts);
-                allow update: if isUser(userId)
+                allow update: if canChangeSettings(userId)
                     && changesOnly(['blockedIds'])
                     && request.resource.data.blockedIds.size() <= 500
                     && request.resource.data.blockedIds.join('').size() <= 500 * 64;
-                allow update: if isUser(userId)
+                allow update: if canChangeSettings(userId)
                     && changesOnly(['termsVersion', 'termsAcceptedAt'])
                     && request.resource.data.termsVersion is int
                     && request.resource.data.termsAcceptedAt == request.time;
@@ -160,7 +168,7 @@ service cloud.firestore {
             }
 
             match /pushTokens/{tokenHash} {
-                allow create, update: if isUser(userId)
+                allow create, update: if canChangeSettings(userId)
                     && request.resource.data.keys().hasOnly(['token', 'updatedAt'])
                     && isText(request.resource.data.token, 1, 4096)
                     && request.resource.data.updatedAt == request.time;
@@ -169,7 +177,7 @@ service cloud.firestore {
 
             match /readMarkers/{markerId} {
                 allow get: if isUser(userId);
-                allow create, update: if isUser(userId)
+                allow create, update: if canChangeSettings(userId)
                     && (markerId == 'notices' || isThreadMember(markerId))
                     && request.resource.data.keys().hasOnly(['readAt'])
                     && request.resource.data.readAt is timestamp;

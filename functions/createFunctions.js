@@ -26,6 +26,7 @@ const { sendSupportMail } = require('./notices/supportMail');
 const { pagesApp } = require('./pages/pagesApp');
 const { createActionHandler } = require('./runtime/callable');
 const { runJobs } = require('./runtime/jobs');
+const { countSettingWrite } = require('./runtime/mutes');
 const { provideServices } = require('./services');
 const { caseDecisionActions } = require('./support/decideCase');
 const { caseReadActions } = require('./support/readCases');
@@ -91,6 +92,10 @@ function createFunctions(services) {
         readMarkerWritten: onDocumentWritten(
             getTriggerOptions('users/{userId}/readMarkers/{markerId}'),
             handleReadMarkerWritten,
+        ),
+        pushTokenWritten: onDocumentWritten(
+            getTriggerOptions('users/{userId}/pushTokens/{tokenHash}'),
+            countSettingWrite,
         ),
         noticeWritten: onDocumentWritten(
             getTriggerOptions('users/{userId}/notices/{noticeId}'),

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { updateAccount } from '../helpers/account';
 import { enablePush } from '../helpers/push';
-import { useSession } from '../stores/session';
+import { assertCanChangeSettings, useSession } from '../stores/session';
 
 /** `bindSetting(name)` returns the `value` and `onChange` of a control that saves at once. */
 export default function useAlertSettings() {
     const { userId, account } = useSession();
     const [error, setError] = useState(null);
 
-    function saveSetting(name, value) {
+    async function saveSetting(name, value) {
         setError(null);
-        updateAccount(userId, { [`alerts.${name}`]: value }).then(
-            () => enablePush(userId),
-            setError,
-        );
+        assertCanChangeSettings();
+        await updateAccount(userId, { [`alerts.${name}`]: value });
+        enablePush(userId);
     }
 
     return {
@@ -21,7 +20,7 @@ export default function useAlertSettings() {
         error,
         bindSetting: (name) => ({
             value: account.alerts[name],
-            onChange: (value) => saveSetting(name, value),
+            onChange: (value) => saveSetting(name, value).catch(setError),
         }),
     };
 }

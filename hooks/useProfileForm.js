@@ -3,7 +3,7 @@ import { profileSchema } from '../functions/domain/profileSchema';
 import { getHomeLocation, saveProfile } from '../helpers/account';
 import { getUploadedUrls, toAttachment } from '../helpers/attachments';
 import { enablePush } from '../helpers/push';
-import { assertCanWrite, useSession } from '../stores/session';
+import { assertCanChangeSettings, assertCanWrite, useSession } from '../stores/session';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
 
@@ -19,6 +19,7 @@ export default function useProfileForm(onSaved) {
         },
         async onSubmit({ photos, ...fields }) {
             assertCanWrite();
+            assertCanChangeSettings();
             await saveProfile(userId, { ...fields, photoUrl: getUploadedUrls(photos)[0] ?? null });
             if (fields.skills.length > 0) {
                 enablePush(userId);

@@ -42,6 +42,12 @@ export function assertCanWrite() {
     }
 }
 
+export function assertCanChangeSettings() {
+    if (useSession.getState().profile.settingsMutedUntil > Date.now()) {
+        throw new RequestError('settingsMuted');
+    }
+}
+
 export function useUserId() {
     return useSession((session) => session.userId);
 }

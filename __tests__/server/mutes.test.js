@@ -14,8 +14,7 @@ beforeEach(async () => {
 });
 
 /** Records writes of kind `name` until one is left. */
-function seedWriteCounter(name) {
-    const nowMs = driver.clock.now();
+function seedWriteCounter(name, nowMs = driver.clock.now()) {
     const useTimes = Array.from(
         { length: WRITE_LIMITS[name].maxCount - 1 },
         (_, index) => nowMs - index - 1,
@@ -67,4 +66,36 @@ test('the repeated trigger of a write before the window causes no mute', async (
     await sendMessage();
     await driver.functions.messageCreated.run(oldEvent);
     expect(await getMutedUntil()).toBeUndefined();
+});
+
+describe('the setting limit', () => {
+    async function getSettingsMutedUntil() {
+        return (await getDocument('users', helper.id)).settingsMutedUntil;
+    }
+
+    // These writes are timed by Firestore, which does not follow the fake clock.
+    beforeEach(async () => {
+        await seedWriteCounter('setting', Date.now());
+        await driver.updateAccount(helper, { language: 'hi' });
+    });
+
+    test('allows its last write', async () => {
+        expect(await getSettingsMutedUntil()).toBeUndefined();
+    });
+
+    test.each([
+        ['profile', () => driver.updateProfile(helper, { name: 'Ravi' })],
+        ['account', () => driver.updateAccount(helper, { language: 'te' })],
+        ['read marker', () => driver.saveReadMarker(helper, 'notices')],
+        ['push token', () => driver.registerDevice(helper)],
+    ])('mutes on one more write to the %s', async (_, write) => {
+        await write();
+        expect(await getSettingsMutedUntil()).toEqual(expect.any(Date));
+    });
+
+    test("ignores the server's writes", async () => {
+        await driver.updateProfile(helper, { jobsDone: 1 });
+        await driver.updateAccount(helper, { credits: 2 });
+        expect(await getSettingsMutedUntil()).toBeUndefined();
+    });
 });

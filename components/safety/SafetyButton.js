@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blockUser, unblockUser } from '../../helpers/safety';
 import useAction from '../../hooks/useAction';
-import { useSession } from '../../stores/session';
+import { assertCanChangeSettings, useSession } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import ErrorBanner from '../ui/ErrorBanner';
 import IconButton from '../ui/IconButton';
@@ -18,6 +18,7 @@ export default function SafetyButton({ targetId, subject, taskId }) {
     const [isOpen, setIsOpen] = useState(false);
     const isBlocked = account.blockedIds.includes(targetId);
     const toggleBlock = useAction(async () => {
+        assertCanChangeSettings();
         await (isBlocked ? unblockUser(userId, targetId) : blockUser(userId, targetId));
         setIsOpen(false);
         showToast(t(isBlocked ? 'safety.unblocked' : 'safety.blocked'));

@@ -1,6 +1,6 @@
 const { addNotice, getNoticeRef } = require('../notices/notices');
 const { getCollection, getRecord, getRef, runTransaction } = require('../runtime/database');
-const { countDirectWrite } = require('../runtime/mutes');
+const { countDirectWrite, countSettingWrite } = require('../runtime/mutes');
 
 const MAX_UNREAD_COUNT = 99;
 
@@ -91,11 +91,13 @@ async function handleMessageCreated({ params: { threadId }, data: snapshot }) {
     await countDirectWrite('message', snapshot.get('senderId'), snapshot.get('createdAt').toDate());
 }
 
-async function handleReadMarkerWritten({ params: { markerId } }) {
+async function handleReadMarkerWritten(event) {
+    const { markerId } = event.params;
     // The inbox also has a marker, whose id is not composite.
     if (markerId.includes('_')) {
         await runTransaction((transaction) => refreshThread(transaction, markerId));
     }
+    await countSettingWrite(event);
 }
 
 module.exports = { handleMessageCreated, handleReadMarkerWritten };

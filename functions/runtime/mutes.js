@@ -2,18 +2,21 @@ const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../domain/durations');
 const { getRef, runTransaction } = require('./database');
 const { addMs } = require('./time');
 
+// `muteField` is the user's field that firestore.rules reads. A `setting` is any write to the
+// user's own profile, account, read markers or push tokens.
 const WRITE_LIMITS = {
-    message: { maxCount: 60, windowMs: MINUTE_MS },
-    offer: { maxCount: 60, windowMs: HOUR_MS },
+    message: { maxCount: 60, windowMs: MINUTE_MS, muteField: 'mutedUntil' },
+    offer: { maxCount: 60, windowMs: HOUR_MS, muteField: 'mutedUntil' },
+    setting: { maxCount: 120, windowMs: MINUTE_MS, muteField: 'settingsMutedUntil' },
 };
 const MUTE_DURATION_MS = 10 * MINUTE_MS;
 
 /**
- * Counts a write that the app made directly, which rules cannot count. Past the limit it sets
- * `mutedUntil`, which rules read. `writtenAt` identifies the write, so a repeat counts once.
+ * Counts a write that the app made directly, which rules cannot count, and mutes `userId` past
+ * the limit `name`. `writtenAt` identifies the write, so a repeat counts once.
  */
 function countDirectWrite(name, userId, writtenAt) {
-    const { maxCount, windowMs } = WRITE_LIMITS[name];
+    const { maxCount, windowMs, muteField } = WRITE_LIMITS[name];
     const counterRef = getRef('rateLimits', `${name}_${userId}`);
     return runTransaction(async (transaction) => {
         const storedTimes = (await transaction.get(counterRef))?.useTimes ?? [];
@@ -24,10 +27,17 @@ function countDirectWrite(name, userId, writtenAt) {
         transaction.set(counterRef, { useTimes, deleteAt: addMs(newestWriteAt, DAY_MS) });
         if (useTimes.length > maxCount) {
             transaction.update(getRef('users', userId), {
-                mutedUntil: addMs(newestWriteAt, MUTE_DURATION_MS),
+                [muteField]: addMs(newestWriteAt, MUTE_DURATION_MS),
             });
         }
     });
 }
 
-module.exports = { WRITE_LIMITS, countDirectWrite };
+/** Takes the trigger event of a document under `users/{userId}` that its owner wrote. */
+async function countSettingWrite({ params: { userId }, data: { after } }) {
+    if (after.exists) {
+        await countDirectWrite('setting', userId, after.updateTime.toDate());
+    }
+}
+
+module.exports = { WRITE_LIMITS, countDirectWrite, countSettingWrite };

@@ -87,14 +87,6 @@ function createScenarios(driver) {
         await refreshAlertSubscription(user.id);
     }
 
-    /** Returns the push token of a new device of `user`. */
-    async function registerDevice(user) {
-        const token = createRandomId();
-        const updatedAt = new Date(driver.services.clock.now());
-        await getRef('users', user.id, 'pushTokens', createRandomId()).set({ token, updatedAt });
-        return token;
-    }
-
     /** Returns the id of the report's case. */
     async function submitReport(
         reporter,
@@ -149,7 +141,6 @@ function createScenarios(driver) {
         grantCredit,
         seedRateLimitCounter,
         payExtra,
-        registerDevice,
         saveTask,
         startJob,
         submitReport,

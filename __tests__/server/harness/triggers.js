@@ -47,6 +47,16 @@ function createTriggers({ functions, services: { clock } }) {
         return deliverTwice('readMarkerWritten', { params: { userId: user.id, markerId }, data });
     }
 
+    /** Returns the push token of a new device of `user`. */
+    async function registerDevice(user) {
+        const token = createRandomId();
+        const tokenRef = getRef('users', user.id, 'pushTokens', createRandomId());
+        const updatedAt = new Date(clock.now());
+        const data = await captureChange(tokenRef, (ref) => ref.set({ token, updatedAt }));
+        await deliverTwice('pushTokenWritten', { params: { userId: user.id }, data });
+        return token;
+    }
+
     function deliverTaskCreated(taskId) {
         return deliverTwice('taskCreated', { params: { taskId } });
     }
@@ -73,6 +83,7 @@ function createTriggers({ functions, services: { clock } }) {
         deliverNotices,
         deliverTaskCreated,
         listNoticeEvents,
+        registerDevice,
         saveReadMarker,
         updateAccount,
         updateProfile,

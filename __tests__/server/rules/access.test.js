@@ -1,4 +1,5 @@
 const { serverTimestamp } = require('firebase/firestore');
+const { HOUR_MS } = require('../../../functions/domain/durations');
 const { MAX_QUERY_LIMIT } = require('../../../functions/domain/queryLimit');
 const { ACTIVE_STATUSES, TASK_STATUSES } = require('../../../functions/domain/taskStates');
 const {
@@ -127,6 +128,19 @@ describe('for active users', () => {
 describe('under suspension', () => {
     flagAllUsers({ suspended: true });
     testGrants(({ actors, suspendedActors = actors }) => suspendedActors);
+});
+
+describe('while settings are muted', () => {
+    const isSettingWrite = ({ method, path }) =>
+        ['set', 'update'].includes(method) && path.startsWith('users/');
+    flagAllUsers({ settingsMutedUntil: new Date(Date.now() + HOUR_MS) });
+
+    test.each(GRANTS.filter(isSettingWrite))(
+        '$method $path is refused (grant $#)',
+        async ({ method, path, fields, actors: [owner] }) => {
+            expect(await isAllowed(owner, requests[method](path, fields))).toBe(false);
+        },
+    );
 });
 
 describe('after deletion', () => {

@@ -57,6 +57,12 @@ describe.each([
     });
 });
 
+test('a muted user can block', async () => {
+    await muteUser('poster', HOUR_MS);
+    const request = requests.update('users/poster/private/account', { blockedIds: ['helper'] });
+    expect(await isAllowed('poster', request)).toBe(true);
+});
+
 test('a blocked and muted bidder can withdraw', async () => {
     await blockUser('poster', 'bidder');
     await muteUser('bidder', HOUR_MS);

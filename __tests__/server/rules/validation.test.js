@@ -62,6 +62,7 @@ describe('users/{userId}', () => {
         ['a work record', { jobsDone: 99 }],
         ['a late cancellation count', { lateCancellationCount: 0 }],
         ['the end of a mute', { mutedUntil: new Date(0) }],
+        ['the end of a settings mute', { settingsMutedUntil: new Date(0) }],
         ['a role', { support: true }],
         ['the deleted flag', { deleted: true }],
         ['removing the suspended flag', { suspended: deleteField() }],
