@@ -2,7 +2,6 @@ const { DAY_MS, HOUR_MS } = require('../functions/domain/durations');
 const { getAccountRef, getCollection, listRecords } = require('../functions/runtime/database');
 const { expect, test } = require('./support/fixtures');
 const {
-    completeJob,
     createAssignedJob,
     createOfferedTask,
     createParties,
@@ -165,7 +164,7 @@ test('check 8: a referral earns 2 credits, once', async ({ openApp, driver }) =>
 
     for (const title of ['First job', 'Second job']) {
         const { taskId } = await driver.createJob(poster, referee, { title });
-        await completeJob(driver, { poster, helper: referee, taskId });
+        await driver.completeJob({ poster, helper: referee, taskId });
     }
 
     await expect(getText(referrerPage, 'You have 2 credits')).toBeVisible();
@@ -223,7 +222,7 @@ test('check 11: a task link survives sign-in, a restart and Profile Setup', asyn
 
 test('check 12: a review is read-only after 8 days', async ({ openApp, driver }) => {
     const job = await createAssignedJob(driver);
-    await completeJob(driver, job);
+    await driver.completeJob(job);
     await driver.callAction(job.poster, 'saveReview', {
         taskId: job.taskId,
         stars: 4,

@@ -1,7 +1,7 @@
 const { json: readJson } = require('node:stream/consumers');
 const { createPhoneNumber } = require('../dev/backend/createDriver');
 const { expect, test } = require('./support/fixtures');
-const { completeJob, createAssignedJob } = require('./support/scenarios');
+const { createAssignedJob } = require('./support/scenarios');
 const { fillField, getButton, getText, tapAndConfirm, tapButton } = require('./support/steps');
 
 test('a wrong code shows an inline error', async ({ openApp, driver }) => {
@@ -41,7 +41,7 @@ test('an active job blocks deletion, and is named', async ({ openApp, driver }) 
 
 test('a deleted account is signed out and shown as "Deleted user"', async ({ openApp, driver }) => {
     const job = await createAssignedJob(driver);
-    await completeJob(driver, job);
+    await driver.completeJob(job);
     const page = await openApp({ user: job.helper, path: '/profile/delete' });
     await expect(getText(page, /₹800 of your earnings has not reached you/)).toBeVisible();
 

@@ -1,6 +1,6 @@
 const { expect, test } = require('./support/fixtures');
 const { dropReplies } = require('./support/network');
-const { completeJob, createAssignedJob } = require('./support/scenarios');
+const { createAssignedJob } = require('./support/scenarios');
 const { fillField, getText, tapButton, tapRadio } = require('./support/steps');
 
 // Posting, checkout, chat and Mark Done have such tests beside their other tests.
@@ -14,7 +14,7 @@ const FORMS = {
     },
     'a review': {
         async getPath(driver, job) {
-            await completeJob(driver, job);
+            await driver.completeJob(job);
             return `/review/${job.taskId}`;
         },
         open: (page) => tapRadio(page, '5 stars'),

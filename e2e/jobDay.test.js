@@ -3,12 +3,7 @@ const { AREAS } = require('../dev/sample/areas');
 const { DAY_MS } = require('../functions/domain/durations');
 const { expect, test } = require('./support/fixtures');
 const { chooseFiles } = require('./support/photos');
-const {
-    completeJob,
-    createAssignedJob,
-    createOfferedTask,
-    readRecord,
-} = require('./support/scenarios');
+const { createAssignedJob, createOfferedTask, readRecord } = require('./support/scenarios');
 const {
     fillField,
     getButton,
@@ -94,7 +89,7 @@ test('job day: a ₹350 extra on an ₹800 job', async ({ openApp, driver }) => 
     await payWithCard(posterPage);
     await expect(getText(posterPage, '₹1,150')).toBeVisible();
 
-    await completeJob(driver, job);
+    await driver.completeJob(job);
     await driver.runSchedules();
     expect(await readRecord('users', job.helper.id, 'private/earnings')).toMatchObject({
         paidPaise: 115000,
@@ -151,7 +146,7 @@ test('job day: a no-show replaced by an earlier bidder', async ({ openApp, drive
 
 test('job day: Book again', async ({ openApp, driver }) => {
     const job = await createAssignedJob(driver);
-    await completeJob(driver, job);
+    await driver.completeJob(job);
     const page = await openApp({ user: job.poster, path: job.jobPath });
 
     await tapButton(page, 'Book again');

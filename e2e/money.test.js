@@ -1,7 +1,7 @@
 const { MINUTE_MS } = require('../functions/domain/durations');
 const { expect, test } = require('./support/fixtures');
 const { dropNextReply } = require('./support/network');
-const { completeJob, createAssignedJob, createOfferedTask } = require('./support/scenarios');
+const { createAssignedJob, createOfferedTask } = require('./support/scenarios');
 const {
     enterCodeFromSms,
     fillField,
@@ -99,7 +99,7 @@ for (const { decision, expectedEntry } of [
 
 test('a payout waits for payout details, then is paid', async ({ openApp, driver }) => {
     const job = await createAssignedJob(driver);
-    await completeJob(driver, job);
+    await driver.completeJob(job);
     await driver.runSchedules();
     const page = await openApp({ user: job.helper, path: '/earnings' });
     await expect(getButton(page, /₹800 Waiting to be sent/)).toBeVisible();

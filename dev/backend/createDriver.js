@@ -196,6 +196,12 @@ function createDriver(backend, { runsTriggers = true } = {}) {
         });
     }
 
+    /** Takes an assigned task to completed. */
+    async function completeJob({ poster, helper, taskId }) {
+        await sendEvent(helper, taskId, 'markDone');
+        await sendEvent(poster, taskId, 'confirm');
+    }
+
     /** Writes the message as the app does, then runs its trigger. */
     async function sendMessage(sender, threadId, content) {
         const messageRef = getRef('threads', threadId, 'messages', createRandomId());
@@ -216,6 +222,7 @@ function createDriver(backend, { runsTriggers = true } = {}) {
 
     return {
         ...backend,
+        completeJob,
         createJob,
         createSupportAgent,
         createTaskInput,

@@ -46,17 +46,11 @@ async function createAssignedJob(driver, fields) {
     return { poster, helper, ...job, jobPath: `/job/${job.taskId}` };
 }
 
-async function completeJob(driver, { poster, helper, taskId }) {
-    await driver.sendEvent(helper, taskId, 'markDone');
-    await driver.sendEvent(poster, taskId, 'confirm');
-}
-
 function readRecord(...segments) {
     return getRecord(getRef(...segments));
 }
 
 module.exports = {
-    completeJob,
     createAssignedJob,
     createOfferedTask,
     createParties,

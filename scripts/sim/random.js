@@ -16,6 +16,7 @@ function createRandom(seed) {
     const drawItem = (items) => items[drawInteger(0, items.length - 1)];
 
     return {
+        drawFraction,
         drawInteger,
         drawItem,
         drawBoolean: (probability) => drawFraction() < probability,

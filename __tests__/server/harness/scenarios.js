@@ -47,8 +47,8 @@ function createScenarios(driver) {
     }
 
     async function createCompletedJob(options) {
-        const job = await createDoneJob(options);
-        await driver.sendEvent(job.poster, job.taskId, 'confirm');
+        const job = await createAssignedJob(options);
+        await driver.completeJob(job);
         return job;
     }
 
