@@ -96,7 +96,10 @@ describe('clean-up', () => {
         await userRef.update({ photoUrl: url });
         const before = await userRef.get();
         await userRef.update({ photoUrl: null });
-        const event = { data: { before, after: await userRef.get() } };
+        const event = {
+            params: { userId: poster.id },
+            data: { before, after: await userRef.get() },
+        };
         for (let index = 0; index < 2; index += 1) {
             await driver.functions.profileUpdated.run(event);
             await driver.runSchedules();

@@ -1,6 +1,6 @@
 const { PORTS } = require('../endpoints');
 const { startEmptyEmulators } = require('./emulators');
-const { WEB_EXPORT_DIRECTORY, exportDevWeb } = require('./expo');
+const { WEB_EXPORT_DIRECTORY, exportWeb } = require('./expo');
 const { assertPortFree, findChromium } = require('./prerequisites');
 const { startProcess } = require('./processes');
 
@@ -21,7 +21,7 @@ function serveDirectory(directory, port) {
 async function startWebStack(runName) {
     findChromium();
     await assertPortFree(PORTS.app, 'app');
-    await exportDevWeb();
+    await exportWeb('dev');
     serveDirectory(WEB_EXPORT_DIRECTORY, PORTS.app);
     await startEmptyEmulators(runName);
 }
