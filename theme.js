@@ -1,3 +1,4 @@
+import { Platform, StyleSheet } from 'react-native';
 import { create } from 'twrnc';
 
 const LIGHT_COLOURS = {
@@ -62,12 +63,12 @@ const CATEGORY_STYLES = {
 };
 
 /** Registered font names, by script and weight. */
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
     latinAndDevanagari: { regular: 'Poppins_400Regular', semibold: 'Poppins_600SemiBold' },
     telugu: { regular: 'NotoSansTelugu_400Regular', semibold: 'NotoSansTelugu_600SemiBold' },
 };
 
-export const TEXT_VARIANTS = {
+const TEXT_VARIANTS = {
     display: { fontSize: 30, weight: 'semibold' },
     title: { fontSize: 22, weight: 'semibold' },
     heading: { fontSize: 17, weight: 'semibold' },
@@ -80,12 +81,47 @@ export const TEXT_VARIANTS = {
 
 export const TEXT_SCALE_RANGE = { min: 0.9, max: 1.3, step: 0.1 };
 
+// Devanagari and Telugu stack vowel marks above and below the line.
+const LINE_HEIGHT_RATIOS = { en: 1.5, hi: 1.65, te: 1.7 };
+// Noto Sans Telugu has a deep descent, which leaves its letters high in the line.
+const TOP_OFFSET_RATIOS = { en: 0, hi: 0, te: 0.13 };
+
+function getFontFamily(language, weight) {
+    const { latinAndDevanagari, telugu } = FONT_FAMILIES;
+    const families =
+        language === 'te' ? [telugu, latinAndDevanagari] : [latinAndDevanagari, telugu];
+    const fontNames = families.map((family) => family[weight]);
+    // A phone takes one family and falls back to its system fonts for other scripts.
+    return Platform.OS === 'web' ? [...fontNames, 'sans-serif'].join(', ') : fontNames[0];
+}
+
+function createTextStyles(language, textScale) {
+    const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
+        const fontSize = variant.fontSize * textScale;
+        const style = {
+            fontFamily: getFontFamily(language, variant.weight),
+            fontSize,
+            lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[language]),
+            top: Math.round(fontSize * TOP_OFFSET_RATIOS[language]),
+        };
+        return [name, style];
+    });
+    return StyleSheet.create(Object.fromEntries(entries));
+}
+
 // twrnc caches each class string, so each colour scheme has its own instance.
-function createTheme(scheme, colours) {
+function createPalette(scheme) {
+    const isDark = scheme === 'dark';
+    const colours = isDark ? DARK_COLOURS : LIGHT_COLOURS;
     return {
-        isDark: scheme === 'dark',
+        isDark,
         colours,
-        tw: create({ theme: { extend: { colors: colours, maxWidth: { app: '480px' } } } }),
+        tw: create({
+            theme: {
+                colors: { ...colours, transparent: 'transparent' },
+                extend: { maxWidth: { app: '480px' } },
+            },
+        }),
         getCategoryStyle: (category) => ({
             icon: CATEGORY_STYLES[category].icon,
             tint: CATEGORY_STYLES[category][scheme],
@@ -93,10 +129,10 @@ function createTheme(scheme, colours) {
     };
 }
 
-const themes = {};
+const palettes = {};
 
-/** `scheme` is 'light' or 'dark'. Resolving a twrnc config is slow, so it waits for first use. */
-export function getTheme(scheme) {
-    themes[scheme] ??= createTheme(scheme, scheme === 'dark' ? DARK_COLOURS : LIGHT_COLOURS);
-    return themes[scheme];
+/** `scheme` is 'light' or 'dark'. Resolving a twrnc config is slow, so each is resolved once. */
+export function getTheme(scheme, language, textScale) {
+    palettes[scheme] ??= createPalette(scheme);
+    return { ...palettes[scheme], textStyles: createTextStyles(language, textScale) };
 }

@@ -14,15 +14,13 @@ import { showToast } from '../stores/toast';
 import { useIsUploading } from '../stores/uploads';
 import useSchemaForm from './useSchemaForm';
 
-const offerFormSchema = createOfferFormSchema(getNow).loose();
-
 /** `editedOffer` is the pending offer to change, or null for a new offer. */
 export default function useOfferForm({ task, editedOffer, onSaved }) {
     const { t } = useTranslation();
     const helperId = useUserId();
     const seenRevisionRef = useRef(task.revision);
     const form = useSchemaForm({
-        schema: offerFormSchema,
+        schema: createOfferFormSchema(getNow).loose(),
         defaultValues: {
             amountPaise: toAmountText(editedOffer?.amountPaise ?? task.budgetPaise),
             message: editedOffer?.message ?? '',

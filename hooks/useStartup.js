@@ -3,7 +3,7 @@ import { NotoSansTelugu_600SemiBold } from '@expo-google-fonts/noto-sans-telugu/
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { listenToLinks } from '../helpers/links';
@@ -19,17 +19,17 @@ const FONTS = {
 };
 
 SplashScreen.preventAutoHideAsync();
+// Loads while the first render runs. After a failure the app opens with the system's fonts.
+const fontsPromise = Promise.allSettled([loadAsync(FONTS)]);
 
 /** Returns true once the bundled fonts and the saved stores are loaded. It uses no network. */
 export default function useStartup() {
-    const [areFontsLoaded, fontError] = useFonts(FONTS);
-    const [isHydrated, setIsHydrated] = useState(false);
-    const isReady = isHydrated && (areFontsLoaded || Boolean(fontError));
+    const [isReady, setIsReady] = useState(false);
 
     useEffect(() => {
         // deferLink needs the saved session, and must run before the navigator reads the link.
         const subscription = waitForHydration().then(() => listenToLinks(deferLink));
-        subscription.then(() => setIsHydrated(true));
+        Promise.all([subscription, fontsPromise]).then(() => setIsReady(true));
         return () => {
             subscription.then((unsubscribe) => unsubscribe());
         };

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { getCompositeId } from '../functions/domain/ids';
 import { getMessagesSource, getThreadSource } from '../helpers/chat';
 import { enablePush } from '../helpers/push';
@@ -39,6 +40,17 @@ export default function useThread(taskId, helperId) {
     )?.createdAt;
     useReadMarker(threadId, newestReceivedTime > getReadTime(userId) && newestReceivedTime);
 
+    const hasWritten = storedMessages.some(({ senderId }) => senderId === userId);
+    const enqueueMessage = useCallback(
+        (values) => {
+            enqueueOutboxItem({ targetId: threadId, values });
+            if (!hasWritten) {
+                enablePush(userId);
+            }
+        },
+        [threadId, userId, hasWritten],
+    );
+
     function addStatus(message) {
         const status = message.createdAt <= getReadTime(otherId) ? 'seen' : 'sent';
         return message.senderId === userId ? { ...message, status } : message;
@@ -51,11 +63,6 @@ export default function useThread(taskId, helperId) {
             ...queuedItems.map((item) => toQueuedMessage(item, userId)).reverse(),
             ...storedMessages.map(addStatus),
         ],
-        enqueueMessage(values) {
-            enqueueOutboxItem({ targetId: threadId, values });
-            if (!storedMessages.some(({ senderId }) => senderId === userId)) {
-                enablePush(userId);
-            }
-        },
+        enqueueMessage,
     };
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import TourProvider from '../components/tour/TourProvider';
 import useOutboxSync from '../hooks/useOutboxSync';
@@ -6,6 +7,7 @@ import usePaymentRecovery from '../hooks/usePaymentRecovery';
 import useUnreadMessageCount from '../hooks/useUnreadMessageCount';
 import HomeScreen from '../screens/HomeScreen';
 import TabBar from './TabBar';
+import { preloadTaskDetail } from './routes';
 
 const Tabs = createBottomTabNavigator();
 
@@ -14,6 +16,7 @@ export default function MainTabs() {
     const unreadCount = useUnreadMessageCount();
     useOutboxSync();
     usePaymentRecovery();
+    useEffect(preloadTaskDetail, []);
     return (
         <TourProvider>
             <Tabs.Navigator

@@ -35,3 +35,9 @@ export const STACK_ROUTES = {
     SupportDesk: { path: 'support', load: () => require('../screens/SupportDeskScreen') },
     SupportCase: { path: 'support/:caseId', load: () => require('../screens/SupportCaseScreen') },
 };
+
+/** Evaluates the screen that most taps open while the app is idle. Returns a cancel function. */
+export function preloadTaskDetail() {
+    const callbackId = requestIdleCallback(STACK_ROUTES.TaskDetail.load);
+    return () => cancelIdleCallback(callbackId);
+}

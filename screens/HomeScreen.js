@@ -3,11 +3,11 @@ import InboxButton from '../components/people/InboxButton';
 import SuspensionBanner from '../components/safety/SuspensionBanner';
 import PostedTaskList from '../components/tasks/PostedTaskList';
 import WorkList from '../components/tasks/WorkList';
+import TourStarter from '../components/tour/TourStarter';
 import IconText from '../components/ui/IconText';
 import SegmentedTabs from '../components/ui/SegmentedTabs';
 import TabScreen from '../components/ui/TabScreen';
 import { getLocalName } from '../helpers/i18n';
-import useFirstRunTour from '../hooks/useFirstRunTour';
 import useHomeLists from '../hooks/useHomeLists';
 import { useSession } from '../stores/session';
 import { useHomeSegment } from '../stores/viewPreferences';
@@ -19,7 +19,6 @@ export default function HomeScreen() {
     const { profile, account } = useSession();
     const { segment } = useHomeSegment();
     const { postedTasks, work } = useHomeLists();
-    useFirstRunTour();
     return (
         <TabScreen
             title={t('home.greeting', { name: profile.name.split(' ')[0] })}
@@ -45,6 +44,7 @@ export default function HomeScreen() {
             }
         >
             {segment === 'tasks' ? <PostedTaskList list={postedTasks} /> : <WorkList list={work} />}
+            <TourStarter />
         </TabScreen>
     );
 }

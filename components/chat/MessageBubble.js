@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { mentionsCodeOrAdvance } from '../../functions/domain/riskyText';
 import { getMessageText } from '../../helpers/messageText';
 import useAppTheme from '../../hooks/useAppTheme';
@@ -15,7 +17,7 @@ const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', seen: 'check-all
 const PHOTO_SIZE = { width: 176, height: 176 };
 
 /** A message has a `status` only if it is the user's own. */
-export default function MessageBubble({ message, children }) {
+function MessageBubble({ message, children }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const { status, imageUrl, imageUri, voiceUrl, voiceUri, voiceSecs } = message;
@@ -69,3 +71,10 @@ export default function MessageBubble({ message, children }) {
         </View>
     );
 }
+
+// Each snapshot rebuilds every message object, though at most one of them has changed.
+function arePropsEqual(previous, next) {
+    return shallow(previous.message, next.message) && previous.children === next.children;
+}
+
+export default memo(MessageBubble, arePropsEqual);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../helpers/dates';
 import useAppTheme from '../../hooks/useAppTheme';
-import useTextStyle from '../../hooks/useTextStyle';
 import { useUserId } from '../../stores/session';
 import EmptyState from '../ui/EmptyState';
 import PendingState from '../ui/PendingState';
@@ -12,8 +11,7 @@ import MessageCell from './MessageCell';
 /** chat-ui's list in the app's theme. Every message is 'custom', so `renderMessage` draws it. */
 export default function MessageList({ messages, list, renderMessage, footer }) {
     const { t } = useTranslation();
-    const { tw, colours } = useAppTheme();
-    const dateTextStyle = useTextStyle('caption');
+    const { tw, colours, textStyles } = useAppTheme();
     const userId = useUserId();
     const emptyState = (
         <View style={tw`px-6`}>
@@ -62,7 +60,7 @@ export default function MessageList({ messages, list, renderMessage, footer }) {
                 colors: { ...defaultTheme.colors, background: colours.background },
                 fonts: {
                     ...defaultTheme.fonts,
-                    dateDividerTextStyle: { ...dateTextStyle, color: colours.muted },
+                    dateDividerTextStyle: { ...textStyles.caption, color: colours.muted },
                 },
             }}
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { PHRASES, listPhraseKeys } from '../../functions/domain/phrases';
 import { formatPhrase } from '../../helpers/messageText';
@@ -6,7 +6,7 @@ import useAppTheme from '../../hooks/useAppTheme';
 import Chip from '../ui/Chip';
 import PhraseValueSheet from './PhraseValueSheet';
 
-export default function PhraseBar({ task, onSend }) {
+function PhraseBar({ task, onSend }) {
     const { tw } = useAppTheme();
     const [openKey, setOpenKey] = useState(null);
     return (
@@ -41,3 +41,6 @@ export default function PhraseBar({ task, onSend }) {
         </>
     );
 }
+
+// The composer renders on each keystroke and each message.
+export default memo(PhraseBar);

@@ -10,15 +10,16 @@ export default function FieldFrame({ label, isOptional, hint, error, children, .
     const { tw } = useAppTheme();
     return (
         <View style={tw`gap-1.5`} {...viewProps}>
-            <AppText variant="strong">
-                {label}
+            <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
+                <AppText variant="strong" style={tw`shrink`}>
+                    {label}
+                </AppText>
                 {isOptional && (
                     <AppText variant="caption" colour="muted">
-                        {' '}
                         {t('common.optional')}
                     </AppText>
                 )}
-            </AppText>
+            </View>
             {children}
             {error && (
                 <AppText role="alert" aria-live="polite" variant="caption" colour="danger">

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import useAppTheme from '../../hooks/useAppTheme';
-import useTextStyle from '../../hooks/useTextStyle';
 import AppText from '../ui/AppText';
 
 export default function TextBox({
@@ -13,9 +12,9 @@ export default function TextBox({
     onBlur,
     ...inputProps
 }) {
-    const { tw, colours, isDark } = useAppTheme();
+    const { tw, colours, isDark, textStyles } = useAppTheme();
     // A line height misaligns the text of a single-line input on iOS.
-    const { fontFamily, fontSize } = useTextStyle(variant);
+    const { fontFamily, fontSize } = textStyles[variant];
     const [isFocused, setIsFocused] = useState(false);
     return (
         <View

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Text as SvgText } from 'react-native-svg';
 import { projectPoint } from '../../helpers/mapViewport';
 import useAppTheme from '../../hooks/useAppTheme';
-import useTextStyle from '../../hooks/useTextStyle';
 
 const RING_DISTANCES_KM = [0.5, 1, 2, 5, 10, 25];
 const MIN_RING_RADIUS_PX = 44;
@@ -11,8 +10,8 @@ const MIN_RING_RADIUS_PX = 44;
 /** Rings around `origin`, and a shaded circle of `shadedKm`. */
 export default function DistanceRings({ viewport, origin, shadedKm, showsOrigin }) {
     const { t } = useTranslation();
-    const { colours } = useAppTheme();
-    const { fontFamily, fontSize } = useTextStyle('micro');
+    const { colours, textStyles } = useAppTheme();
+    const { fontFamily, fontSize } = textStyles.micro;
     const { width, height, pxPerKm } = viewport;
     const { x, y } = projectPoint(viewport, origin);
     return (

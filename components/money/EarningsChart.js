@@ -7,7 +7,6 @@ import { getNow } from '../../helpers/dates';
 import { CHART_PERIODS, listEarningsBars } from '../../helpers/earningsChart';
 import useAppTheme from '../../hooks/useAppTheme';
 import useLayoutSize from '../../hooks/useLayoutSize';
-import useTextStyle from '../../hooks/useTextStyle';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import SegmentedTabs from '../ui/SegmentedTabs';
@@ -16,8 +15,8 @@ const CHART_HEIGHT = 190;
 
 export default function EarningsChart({ earnings }) {
     const { t } = useTranslation();
-    const { tw, colours } = useAppTheme();
-    const { fontFamily } = useTextStyle('caption');
+    const { tw, colours, textStyles } = useAppTheme();
+    const { fontFamily } = textStyles.caption;
     const { size, onLayout } = useLayoutSize();
     const [period, setPeriod] = useState(CHART_PERIODS[0]);
     const bars = listEarningsBars(earnings, period, getNow());

@@ -2,7 +2,6 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import useAppTheme from '../../hooks/useAppTheme';
-import useTextStyle from '../../hooks/useTextStyle';
 import AppText from './AppText';
 import Icon from './Icon';
 import Sheet from './Sheet';
@@ -10,8 +9,8 @@ import Touchable from './Touchable';
 
 /** A chip that opens the platform's picker: a dialog on Android and a wheel on iOS. */
 export default function SelectChip({ label, values, value, getLabel, onChange }) {
-    const { tw, colours } = useAppTheme();
-    const { fontFamily } = useTextStyle('body');
+    const { tw, colours, textStyles } = useAppTheme();
+    const { fontFamily } = textStyles.body;
     const [isWheelOpen, setIsWheelOpen] = useState(false);
     const isIos = Platform.OS === 'ios';
 
