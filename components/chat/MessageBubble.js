@@ -30,7 +30,7 @@ function MessageBubble({ message, children }) {
             {imageUri && (
                 <Image
                     source={imageUri}
-                    alt={t('chat.photo')}
+                    accessibilityLabel={t('chat.photo')}
                     style={[tw`rounded-xl`, PHOTO_SIZE]}
                 />
             )}

@@ -21,7 +21,7 @@ export default function PhotoTile({ photo, number, onRetry, onRemove }) {
             {photo.url ? (
                 <StoredImage url={photo.url} label={label} style={tw`flex-1`} />
             ) : (
-                <Image source={photo.thumbnailUri} alt={label} style={tw`flex-1`} />
+                <Image source={photo.thumbnailUri} accessibilityLabel={label} style={tw`flex-1`} />
             )}
             {isUploading && (
                 <ProgressBar

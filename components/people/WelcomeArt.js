@@ -32,7 +32,7 @@ export default function WelcomeArt() {
                     />
                 ))}
             </Svg>
-            <Image source={logo} alt="" style={tw`h-20 w-20`} />
+            <Image source={logo} accessibilityLabel="" style={tw`h-20 w-20`} />
             {Object.entries(BADGE_POSITIONS).map(([category, position]) => (
                 <View
                     key={category}

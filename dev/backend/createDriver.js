@@ -214,6 +214,15 @@ function createDriver(backend, { runsTriggers = true } = {}) {
         await functions.messageCreated.run({ params: { threadId }, data: await messageRef.get() });
     }
 
+    /** Returns the id of the report's case. */
+    async function submitReport(reporter, target, fields) {
+        const report = { targetId: target.id, subject: 'profile', reason: 'scam', ...fields };
+        await callAction(reporter, 'submitReport', report);
+        return ['report', reporter.id, target.id, report.subject, report.taskId]
+            .filter(Boolean)
+            .join('_');
+    }
+
     function savePayoutDetails(user, upiId = 'helper@okaxis') {
         return callAction(user, 'savePayoutDetails', {
             details: { method: 'upi', holderName: user.name, upiId },
@@ -237,6 +246,7 @@ function createDriver(backend, { runsTriggers = true } = {}) {
         signUp,
         startCheckout,
         startExtraCheckout,
+        submitReport,
         withdrawOffer,
     };
 }

@@ -8,7 +8,7 @@ const { createMemoryClock } = require('../functions/fakeClock');
 const { AREAS } = require('./areas');
 const { offsetPoint } = require('./offsetPoint');
 const { PEOPLE } = require('./people');
-const { COMPLETED_TASKS, CURRENT_TASKS } = require('./tasks');
+const { COMPLETED_TASKS, CURRENT_TASKS, REPORTS } = require('./tasks');
 
 const COMPLETED_INTERVAL_MS = 4 * DAY_MS;
 const CURRENT_INTERVAL_MS = HOUR_MS / 2;
@@ -106,6 +106,9 @@ async function seedTask(driver, users, sample, index) {
     }
     const { taskId } = await driver.createJob(poster, helper, fields);
     await seedChat(driver, users, sample, taskId);
+    if (sample.extra) {
+        await driver.sendEvent(helper, taskId, 'requestExtra', sample.extra);
+    }
     for (const [role, event, details] of STEPS_BY_STATUS[sample.status]) {
         await driver.sendEvent(parties[role], taskId, event, details);
     }
@@ -116,6 +119,17 @@ async function seedTask(driver, users, sample, index) {
             comment: sample.comment,
         });
         await driver.callAction(helper, 'saveReview', { taskId, stars: 5, comment: '' });
+    }
+}
+
+async function seedReport(driver, users, { reporter, target, warning, ...fields }) {
+    const caseId = await driver.submitReport(users[reporter], users[target], fields);
+    if (warning) {
+        await driver.callAction(users.kavya, 'decideCase', {
+            caseId,
+            decision: 'warn',
+            text: warning,
+        });
     }
 }
 
@@ -134,6 +148,9 @@ async function seedSampleData() {
     for (const [index, sample] of CURRENT_TASKS.entries()) {
         await seedTask(driver, users, sample, index);
         clock.advance(CURRENT_INTERVAL_MS);
+    }
+    for (const report of REPORTS) {
+        await seedReport(driver, users, report);
     }
     await driver.runSchedules();
 }

@@ -19,7 +19,7 @@ const CURRENT_TASKS = [
     { status: 'expired', poster: 'ananya', category: 'errands', area: 'madhapur', rupees: 150, title: 'Collect a parcel from the post office' },
     { status: 'cancelled', poster: 'ananya', helper: 'vikram', category: 'driver', area: 'madhapur', rupees: 900, title: 'Drive my parents to the airport' },
     { status: 'disputed', poster: 'ananya', helper: 'imran', category: 'painter', area: 'madhapur', rupees: 3500, title: 'Repaint the study wall', description: 'One wall, about 12 by 10 feet, two coats.', chat: [['ananya', { text: 'Two coats, please.' }], ['imran', { phraseKey: 'yes' }]] },
-    { status: 'done_pending', poster: 'ananya', helper: 'sunita', category: 'laundry_cleaning', area: 'madhapur', rupees: 1400, title: 'Deep-clean the kitchen' },
+    { status: 'done_pending', poster: 'ananya', helper: 'sunita', category: 'laundry_cleaning', area: 'madhapur', rupees: 1400, title: 'Deep-clean the kitchen', extra: { amountPaise: 25000, text: 'Degreaser for the chimney filters' } },
     { status: 'assigned', poster: 'ananya', helper: 'ramesh', category: 'appliance_repair', area: 'madhapur', rupees: 750, title: 'Washing machine does not drain', description: 'Front loader, six years old. It stops with water still in the drum.', chat: [['ramesh', { phraseKey: 'askWhen' }], ['ananya', { text: 'Any time after 4. The watchman knows that you are coming.' }], ['ramesh', { text: 'OK madam. Please keep the machine switched off until then.' }], ['ananya', { phraseKey: 'thanks' }]] },
     { poster: 'farah', category: 'driver', area: 'secunderabad', rupees: 1600, title: 'Driver for a day trip to Warangal', description: 'Our own car, a manual hatchback. We leave at 6 am.' },
     { poster: 'lakshmi', category: 'photographer', area: 'dilsukhnagar', rupees: 6000, title: 'బారసాల ఫంక్షన్‌కి ఫోటోగ్రాఫర్ కావాలి', description: 'ఉదయం 9 నుంచి మధ్యాహ్నం 1 వరకు. సుమారు 60 మంది వస్తారు.' },
@@ -38,4 +38,10 @@ const CURRENT_TASKS = [
     { poster: 'ananya', category: 'plumber', area: 'madhapur', rupees: 800, title: 'Kitchen tap is leaking', description: 'It drips all night, and the cabinet under the sink is getting wet.', offers: [['srinivas', 800, 'ఈ రోజు సాయంత్రం రాగలను.'], ['imran', 700, 'I am ten minutes away and can bring a new cartridge.']], chat: [['srinivas', { phraseKey: 'canDo' }], ['ananya', { phraseKey: 'counterOffer', phraseValue: 70000 }], ['srinivas', { phraseKey: 'sendPhoto' }]] },
 ];
 
-module.exports = { COMPLETED_TASKS, CURRENT_TASKS };
+// prettier-ignore
+const REPORTS = [
+    { reporter: 'pooja', target: 'ramesh', reason: 'other', text: 'He asked me to pay the extra in cash.', warning: 'Ask for extra money only in the app, never in cash.' },
+    { reporter: 'farah', target: 'vikram', reason: 'spam', text: 'He keeps advertising his garage to me.' },
+];
+
+module.exports = { COMPLETED_TASKS, CURRENT_TASKS, REPORTS };

@@ -3,8 +3,8 @@ const { getCollection, listRecords } = require('../../functions/runtime/database
 
 /** Looks up the sample users and the documents that the screenshots open. */
 async function fetchSampleIds() {
-    const [profiles, tasks, payments] = await Promise.all(
-        ['users', 'tasks', 'payments'].map((collectionId) =>
+    const [profiles, tasks, payments, cases] = await Promise.all(
+        ['users', 'tasks', 'payments', 'supportCases'].map((collectionId) =>
             listRecords(getCollection(collectionId)),
         ),
     );
@@ -18,6 +18,8 @@ async function fetchSampleIds() {
     return {
         users,
         taskIds: Object.fromEntries(ownTasks.map((task) => [task.status, task.id])),
+        caseIds: Object.fromEntries(cases.map(({ kind, id }) => [kind, id])),
+        sanctionId: cases.find(({ kind }) => kind === 'sanction').subjectId,
         refundedPaymentId: payments.find((payment) => payment.status === 'refunded').id,
     };
 }

@@ -1,4 +1,8 @@
 const { createPhoneNumber } = require('../../dev/backend/createDriver');
+const { chooseFiles, createSidewaysPhoto } = require('../support/photos');
+
+// react-native-copilot passes no label to its Modal. Only a browser makes that a dialog.
+const UNNAMED_TOUR_DIALOG = 'aria-dialog-name: <div aria-modal="true" role="dialog">';
 
 // Each tour receives the page, the sample ids, and the steps from capture.js. Labels are locale keys.
 
@@ -27,10 +31,32 @@ async function tourSignUp({ page, driver, t, tapControl, captureScreen }) {
     await captureScreen('area-search');
     await page.getByRole('dialog').getByRole('button').nth(1).click();
     await tapControl('common.continue');
-    await page.getByText(t('home.emptyTitle')).waitFor();
+    await page.getByText(t('tour.stops.Home')).waitFor();
+    await captureScreen('first-run-tour', [UNNAMED_TOUR_DIALOG]);
+    await tapControl('tour.skip');
     await captureScreen('home-empty');
     await tapControl('tabs.browse', 'tab');
     await captureScreen('browse-empty');
+    await tapControl('tabs.chats', 'tab');
+    await captureScreen('chats-empty');
+    await tapControl('tabs.home', 'tab');
+    await tapControl('taskForm.post');
+    await tapControl('categories.photographer', 'radio');
+    await chooseFiles(page, t('media.gallery'), await createSidewaysPhoto());
+    await page.getByLabel(t('taskForm.budget'), { exact: true }).fill('500-800');
+    await tapControl('modes.online', 'tab');
+    await tapControl('taskForm.post');
+    await captureScreen('post-task-errors');
+    await page.getByLabel(t('taskForm.budget'), { exact: true }).fill('800');
+    await tapControl('timePresets.tomorrow', 'radio');
+    await tapControl('taskForm.post');
+    await page.getByText(t('offers.noneYet')).waitFor();
+    await captureScreen('task-posted');
+    await page
+        .getByRole('button')
+        .filter({ has: page.locator('img') })
+        .click();
+    await captureScreen('photo-viewer');
 }
 
 async function tourPoster({ page, ids, t, openScreen, tapControl, captureScreen }) {
@@ -41,6 +67,8 @@ async function tourPoster({ page, ids, t, openScreen, tapControl, captureScreen 
     await tapControl('places.pin');
     await captureScreen('pin-picker');
     await openScreen(`/task/${taskIds.open}`, 'task-offers');
+    await tapControl('offers.counter');
+    await captureScreen('counter-offer-sheet');
     await openScreen(`/edit/${taskIds.open}`, 'edit-task');
     await openScreen(`/checkout/${taskIds.open}/${users.imran.id}`, 'checkout');
     await openScreen(`/job/${taskIds.done_pending}`, 'job-done');
@@ -49,6 +77,9 @@ async function tourPoster({ page, ids, t, openScreen, tapControl, captureScreen 
     await tapControl('common.goBack');
     await tapControl('actions.raiseIssue.label');
     await captureScreen('raise-issue');
+    await tapControl('common.back');
+    await tapControl('extra.pay');
+    await captureScreen('extra-checkout');
     await openScreen(`/job/${taskIds.disputed}`, 'job-disputed');
     await openScreen(`/review/${taskIds.done_pending}`, 'review');
     await openScreen(`/user/${users.ramesh.id}`, 'user-profile');
@@ -72,7 +103,8 @@ async function tourPoster({ page, ids, t, openScreen, tapControl, captureScreen 
     await captureScreen('home-offline');
 }
 
-async function tourHelper({ ids: { taskIds, users }, openScreen, tapControl, captureScreen }) {
+async function tourHelper({ ids, openScreen, tapControl, captureScreen }) {
+    const { taskIds, users } = ids;
     await tapControl('home.segments.work', 'tab');
     await captureScreen('my-work');
     await openScreen('/browse', 'browse');
@@ -91,16 +123,23 @@ async function tourHelper({ ids: { taskIds, users }, openScreen, tapControl, cap
     await tapControl('actions.markDone.label');
     await captureScreen('mark-done');
     await openScreen(`/chat/${taskIds.assigned}/${users.ramesh.id}`, 'chat');
+    await tapControl('media.voiceNote');
+    await captureScreen('chat-recorder');
+    await openScreen(`/sanction/${ids.sanctionId}`, 'sanction');
     await openScreen('/alerts', 'alerts');
     await openScreen('/profile', 'profile');
     await openScreen('/profile/edit', 'edit-profile');
     await openScreen('/earnings', 'earnings');
     await openScreen('/payout', 'payout');
+    await tapControl('payout.methods.bank', 'tab');
+    await captureScreen('payout-bank');
 }
 
-async function tourSupport({ ids: { taskIds }, openScreen }) {
+async function tourSupport({ ids: { caseIds }, openScreen }) {
     await openScreen('/support', 'support-desk');
-    await openScreen(`/support/dispute_${taskIds.disputed}`, 'support-case');
+    for (const [kind, caseId] of Object.entries(caseIds)) {
+        await openScreen(`/support/${caseId}`, `support-${kind}`);
+    }
 }
 
 /** `userKey` is the sample person who is signed in, if any. */

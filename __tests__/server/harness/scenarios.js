@@ -87,21 +87,6 @@ function createScenarios(driver) {
         await refreshAlertSubscription(user.id);
     }
 
-    /** Returns the id of the report's case. */
-    async function submitReport(
-        reporter,
-        target,
-        { subject = 'profile', taskId, reason = 'scam' } = {},
-    ) {
-        await driver.callAction(reporter, 'submitReport', {
-            targetId: target.id,
-            subject,
-            taskId,
-            reason,
-        });
-        return ['report', reporter.id, target.id, subject, taskId].filter(Boolean).join('_');
-    }
-
     async function getCase(caseId) {
         return driver.callAction(await driver.createSupportAgent(), 'getCase', { caseId });
     }
@@ -143,7 +128,6 @@ function createScenarios(driver) {
         payExtra,
         saveTask,
         startJob,
-        submitReport,
         subscribeToAlerts,
     };
 }
