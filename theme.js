@@ -118,7 +118,7 @@ function createPalette(scheme) {
         colours,
         tw: create({
             theme: {
-                colors: { ...colours, transparent: 'transparent' },
+                colors: colours,
                 extend: { maxWidth: { app: '480px' } },
             },
         }),

@@ -56,7 +56,7 @@ test('journey: two new accounts go from sign-up to both reviews', async ({ openA
 
     await test.step('the helper gets the address and does the job', async () => {
         await tapButton(helper, 'Open the job');
-        await expect(getText(helper, 'Flat 402, Green Park, Madhapur')).toBeVisible();
+        await expect(getText(helper, 'Work address: Flat 402, Green Park, Madhapur')).toBeVisible();
         await expect(getButton(helper, 'Call')).toBeVisible();
         await tapButton(helper, 'Mark Done');
         await tapButton(helper, 'Yes, it is done');

@@ -8,6 +8,10 @@ export function getEarningsSource(userId) {
     return { path: `users/${userId}/private/earnings`, retention: 'pinned' };
 }
 
+export function getEarnedPaise({ owedPaise, paidPaise }) {
+    return owedPaise + paidPaise;
+}
+
 export function getPayoutsSource(userId) {
     return createHistorySource('transfers', [
         ['userId', '==', userId],

@@ -61,8 +61,10 @@ export function layOutLabels(viewport, areas, markers) {
                 Math.abs(other.x - x) < LABEL_CLEARANCE_PX.x &&
                 Math.abs(other.y - y) < LABEL_CLEARANCE_PX.y,
         );
-        const edgeDistance = Math.min(x, viewport.width - x, y, viewport.height - y);
-        if (!hasOverlap && edgeDistance >= LABEL_CLEARANCE_PX.x / 2) {
+        const isClearOfEdges =
+            Math.min(x, viewport.width - x) >= LABEL_CLEARANCE_PX.x / 2 &&
+            Math.min(y, viewport.height - y) >= LABEL_CLEARANCE_PX.y;
+        if (!hasOverlap && isClearOfEdges) {
             labels.push({ area, x, y });
         }
     }

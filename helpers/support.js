@@ -4,8 +4,16 @@ export function fetchCasePage({ queue }, cursor) {
     return callAction('support', 'listCases', { queue, cursor });
 }
 
-export function fetchCase(caseId) {
-    return callAction('support', 'getCase', { caseId });
+/** Returns null if the case is closed. */
+export async function fetchCase(caseId) {
+    try {
+        return await callAction('support', 'getCase', { caseId });
+    } catch (error) {
+        if (error.reason === 'caseClosed') {
+            return null;
+        }
+        throw error;
+    }
 }
 
 export function decideCase(caseId, decision, text) {

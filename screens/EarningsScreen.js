@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import AmountHighlight from '../components/money/AmountHighlight';
 import EarningsChart from '../components/money/EarningsChart';
 import PayoutPrompt from '../components/money/PayoutPrompt';
 import TransferCard from '../components/money/TransferCard';
@@ -8,7 +9,7 @@ import ListRow from '../components/ui/ListRow';
 import PagedList from '../components/ui/PagedList';
 import Screen from '../components/ui/Screen';
 import { formatRupees } from '../functions/domain/money';
-import { getEarningsSource, getPayoutsSource } from '../helpers/ledger';
+import { getEarnedPaise, getEarningsSource, getPayoutsSource } from '../helpers/ledger';
 import useDocument from '../hooks/useDocument';
 import useLiveList from '../hooks/useLiveList';
 import { useUserId } from '../stores/session';
@@ -34,6 +35,10 @@ export default function EarningsScreen({ navigation }) {
                             <>
                                 <PayoutPrompt />
                                 <Card>
+                                    <AmountHighlight
+                                        label={t('earnings.total')}
+                                        amountPaise={getEarnedPaise(earnings)}
+                                    />
                                     {TOTALS.map(({ field, ...rowProps }) => (
                                         <ListRow
                                             key={field}

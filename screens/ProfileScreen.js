@@ -13,7 +13,7 @@ import TabScreen from '../components/ui/TabScreen';
 import { formatRupees } from '../functions/domain/money';
 import { downloadOwnData } from '../helpers/account';
 import { fetchHasSupportRole, signOutUser } from '../helpers/auth';
-import { getEarningsSource } from '../helpers/ledger';
+import { getEarnedPaise, getEarningsSource } from '../helpers/ledger';
 import useAction from '../hooks/useAction';
 import useAppTheme from '../hooks/useAppTheme';
 import useAsyncValue from '../hooks/useAsyncValue';
@@ -56,7 +56,7 @@ export default function ProfileScreen({ navigation }) {
                     <ListRow
                         icon="wallet-outline"
                         label={t('earnings.title')}
-                        value={earnings && formatRupees(earnings.owedPaise + earnings.paidPaise)}
+                        value={earnings && formatRupees(getEarnedPaise(earnings))}
                         onPress={linkTo('Earnings')}
                     />
                     <ListRow

@@ -11,7 +11,7 @@ export default function SupportCaseScreen({ route, navigation }) {
     const request = useAsyncValue(fetchCase, route.params.caseId);
     return (
         <Screen title={t('support.case')}>
-            <DataBoundary request={request}>
+            <DataBoundary request={request} missingState={{ message: t('errors.caseClosed') }}>
                 {(supportCase) => (
                     <CaseDecisionForm supportCase={supportCase} onDecided={navigation.goBack}>
                         <CaseFacts supportCase={supportCase} />

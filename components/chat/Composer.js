@@ -19,6 +19,7 @@ export default function Composer({ threadId, task, onSend }) {
     const { tw } = useAppTheme();
     const text = useChatDrafts((drafts) => drafts.texts[threadId] ?? '');
     const [tray, setTray] = useState('phrases');
+    const [arePhrasesExpanded, setArePhrasesExpanded] = useState(false);
     const toggleTray = (name) => setTray(tray === name ? 'phrases' : name);
     const isTooLong = Array.from(text).length > MAX_MESSAGE_LENGTH;
 
@@ -39,7 +40,14 @@ export default function Composer({ threadId, task, onSend }) {
         <View style={tw`gap-2 border-t border-line bg-background px-3 py-2`}>
             <ErrorBanner error={photoPicker.error} />
             {isTooLong && <Banner tone="danger" message={t('errors.messageTooLong')} />}
-            {tray === 'phrases' && <PhraseBar task={task} onSend={onSend} />}
+            {tray === 'phrases' && (
+                <PhraseBar
+                    task={task}
+                    isExpanded={arePhrasesExpanded}
+                    onExpandedChange={setArePhrasesExpanded}
+                    onSend={onSend}
+                />
+            )}
             {tray === 'photo' && <PhotoSourceChips picker={photoPicker} />}
             {tray === 'voice' && (
                 <VoiceRecorder onRecorded={(note) => sendAttachment({ voiceNotes: [note] })} />
@@ -59,6 +67,7 @@ export default function Composer({ threadId, task, onSend }) {
                         label={t('offers.message')}
                         placeholder={t('offers.message')}
                         value={text}
+                        onFocus={() => setArePhrasesExpanded(false)}
                         onChangeText={(nextText) => setChatDraft(threadId, nextText)}
                         // A phone's input grows with its text; `fieldSizing` does that in a browser.
                         style={[tw`max-h-28 min-h-11`, { fieldSizing: 'content' }]}

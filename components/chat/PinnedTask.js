@@ -41,7 +41,7 @@ export default function PinnedTask({ task, helperId, offer }) {
     return (
         <Touchable
             onPress={() => navigation.navigate(screen, params, { pop: true })}
-            style={tw`flex-row items-center gap-3 border-b border-t border-line bg-surface px-4 py-2`}
+            style={tw`flex-row items-center gap-3 border-b border-line bg-surface px-4 py-2`}
         >
             <CategoryIcon category={task.category} />
             <View style={tw`flex-1`}>

@@ -9,12 +9,13 @@ export default function TextBox({
     variant = 'body',
     isInvalid,
     style,
+    onFocus,
     onBlur,
     ...inputProps
 }) {
     const { tw, colours, isDark, textStyles } = useAppTheme();
     // A line height misaligns the text of a single-line input on iOS.
-    const { fontFamily, fontSize } = textStyles[variant];
+    const { fontFamily, fontSize, top } = textStyles[variant];
     const [isFocused, setIsFocused] = useState(false);
     return (
         <View
@@ -39,14 +40,17 @@ export default function TextBox({
                 cursorColor={colours.primary}
                 keyboardAppearance={isDark ? 'dark' : 'light'}
                 textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-                onFocus={() => setIsFocused(true)}
+                onFocus={() => {
+                    setIsFocused(true);
+                    onFocus?.();
+                }}
                 onBlur={() => {
                     setIsFocused(false);
                     onBlur?.();
                 }}
                 style={[
                     tw`min-w-0 flex-1 py-2.5 text-ink ${inputProps.multiline ? 'min-h-24' : 'min-h-12'}`,
-                    { fontFamily, fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+                    { fontFamily, fontSize, top, outlineWidth: 0, outlineStyle: 'solid' },
                     style,
                 ]}
                 {...inputProps}

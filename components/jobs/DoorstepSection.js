@@ -74,8 +74,8 @@ export default function DoorstepSection({ task }) {
                     />
                 )}
                 {task.role === 'poster' && !task.startedAt && <StartCode taskId={task.id} />}
-                <JobEventButton task={task} event="onMyWay" />
-                <JobEventButton task={task} event="start" />
+                <JobEventButton task={task} event="onMyWay" icon="moped-outline" />
+                <JobEventButton task={task} event="start" icon="dialpad" />
                 <View style={tw`flex-row flex-wrap gap-2`}>
                     <Chip
                         icon="share-variant-outline"

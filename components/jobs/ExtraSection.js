@@ -33,7 +33,7 @@ export default function ExtraSection({ task, entry }) {
                         onPress={openCheckout}
                     />
                 )}
-                <JobEventButton task={task} event="declineExtra" />
+                <JobEventButton task={task} event="declineExtra" variant="text" />
             </Card>
         </Section>
     );

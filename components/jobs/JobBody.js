@@ -39,7 +39,7 @@ export default function JobBody({ task }) {
     const isAssigned = task.status === 'assigned';
     const mainEvent = task.events.find((event) => MAIN_EVENTS.includes(event));
     const mainButton = mainEvent && (
-        <JobEventButton key={mainEvent} isMain task={task} event={mainEvent} />
+        <JobEventButton key={mainEvent} task={task} event={mainEvent} variant="main" />
     );
     return (
         <ScrollBody

@@ -30,7 +30,7 @@ function ContactDetails({ task, contact }) {
                 <IconText
                     variant="body"
                     icon="map-marker-outline"
-                    label={formatAddress(task, contact)}
+                    label={t('job.workAddress', { address: formatAddress(task, contact) })}
                 />
             )}
             <View style={tw`flex-row flex-wrap gap-2`}>

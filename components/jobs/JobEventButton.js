@@ -29,18 +29,17 @@ export default function JobEventButton({
     event,
     details,
     icon,
-    isMain = false,
+    variant = REFUND_EVENTS.includes(event) ? 'danger' : 'secondary',
     Trigger = Button,
 }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const sendEvent = useTaskEvent(task.id, event);
     const isInOutbox = useOutboxItems(task.id).some((item) => item.event === event);
-    const sideVariant = REFUND_EVENTS.includes(event) ? 'danger' : 'secondary';
     const buttonProps = {
         label: t(`actions.${event}.label`, { context: task.role }),
         icon,
-        variant: isMain ? 'main' : sideVariant,
+        variant,
         disabled: isInOutbox,
     };
 
@@ -61,7 +60,11 @@ export default function JobEventButton({
                 {...buttonProps}
                 Trigger={Trigger}
                 textKey={`actions.${event}`}
-                values={{ amount: task.agreedPaise }}
+                values={{
+                    context: task.extraId && 'unpaidExtra',
+                    amount: task.agreedPaise,
+                    extra: task.extraPaise,
+                }}
                 onConfirm={sendEvent}
             />
         );

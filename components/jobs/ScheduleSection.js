@@ -39,7 +39,7 @@ export default function ScheduleSection({ task }) {
                     />
                 )}
                 <JobEventButton task={task} event="acceptTime" details={{ time: proposedTime }} />
-                <JobEventButton task={task} event="declineTime" />
+                <JobEventButton task={task} event="declineTime" variant="text" />
                 {!mustAnswer && <JobEventButton task={task} event="proposeTime" />}
                 <AsyncButton
                     variant="text"

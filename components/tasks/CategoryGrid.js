@@ -34,14 +34,11 @@ export default function CategoryGrid({ itemRole, selected, onPress }) {
                         onPress(category);
                     }}
                     style={[
-                        tw`items-center gap-1 rounded-2xl border-2 py-2`,
-                        selected.includes(category)
-                            ? tw`border-primary bg-surface`
-                            : tw`border-transparent`,
+                        tw`items-center gap-1 py-2`,
                         { width: `${Math.floor(100 / columnCount)}%` },
                     ]}
                 >
-                    <CategoryIcon category={category} />
+                    <CategoryIcon category={category} isSelected={selected.includes(category)} />
                     <AppText variant="micro" style={tw`text-center`}>
                         {t(`categories.${category}`)}
                     </AppText>

@@ -4,17 +4,22 @@ import Icon from '../ui/Icon';
 
 const BACKGROUND_ALPHA_HEX = '1F';
 
-export default function CategoryIcon({ category }) {
+export default function CategoryIcon({ category, isSelected = false }) {
     const { tw, getCategoryStyle } = useAppTheme();
     const { icon, tint } = getCategoryStyle(category);
     return (
         <View
             style={[
                 tw`h-11 w-11 items-center justify-center rounded-xl`,
-                { backgroundColor: tint + BACKGROUND_ALPHA_HEX },
+                { backgroundColor: isSelected ? tint : tint + BACKGROUND_ALPHA_HEX },
             ]}
         >
-            <Icon name={icon} size={24} colour={tint} />
+            <Icon name={icon} size={24} colour={isSelected ? 'surface' : tint} />
+            {isSelected && (
+                <View style={tw`absolute -right-2.5 -top-2 rounded-full bg-background`}>
+                    <Icon name="check-circle" size={22} colour="primary" />
+                </View>
+            )}
         </View>
     );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatRupees } from '../../functions/domain/money';
-import { formatDayAndTime } from '../../helpers/dates';
-import { formatTaskLocation, getTaskPaise } from '../../helpers/taskText';
+import { formatTaskLocation, formatTaskTime, getTaskPaise } from '../../helpers/taskText';
 import useAppTheme from '../../hooks/useAppTheme';
 import useOpenTask from '../../hooks/useOpenTask';
 import { useUserId } from '../../stores/session';
@@ -48,10 +47,7 @@ export default function TaskCard({ task, origin, badge }) {
                         icon={task.mode === 'online' ? 'web' : 'map-marker-outline'}
                         label={formatTaskLocation(task, origin)}
                     />
-                    <IconText
-                        icon="clock-outline"
-                        label={formatDayAndTime(task.dueAt ?? task.deadline)}
-                    />
+                    <IconText icon="clock-outline" label={formatTaskTime(task)} />
                     {task.voiceUrl && (
                         <IconText icon="microphone-outline" label={t('media.voiceNote')} />
                     )}

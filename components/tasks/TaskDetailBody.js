@@ -31,9 +31,9 @@ export default function TaskDetailBody({ task, footer, children }) {
                         key={task.geohash}
                         isStatic
                         origin={task}
-                        spanKm={3}
+                        spanKm={4}
                         shadedKm={APPROXIMATE_RADIUS_KM}
-                        style={tw`h-44`}
+                        style={tw`h-52`}
                     />
                     <IconText icon="lock-outline" label={t('task.addressHidden')} />
                 </Section>

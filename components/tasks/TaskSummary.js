@@ -7,6 +7,7 @@ import useAppTheme from '../../hooks/useAppTheme';
 import ListenButton from '../chat/ListenButton';
 import PhotoStrip from '../media/PhotoStrip';
 import VoicePlayer from '../media/VoicePlayer';
+import AmountHighlight from '../money/AmountHighlight';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import IconText from '../ui/IconText';
@@ -46,14 +47,10 @@ export default function TaskSummary({ task }) {
             {task.description !== '' && <AppText selectable>{task.description}</AppText>}
             {task.voiceUrl && <VoicePlayer url={task.voiceUrl} secs={task.voiceSecs} />}
             <PhotoStrip urls={task.imageUrls} />
-            <View
-                style={tw`flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-accentSoft px-4 py-2.5`}
-            >
-                <AppText variant="label" colour="accentInk">
-                    {t(task.negotiable ? 'task.negotiableBudget' : 'task.fixedBudget')}
-                </AppText>
-                <AppText variant="title">{formatRupees(task.budgetPaise)}</AppText>
-            </View>
+            <AmountHighlight
+                label={t(task.negotiable ? 'task.negotiableBudget' : 'task.fixedBudget')}
+                amountPaise={task.budgetPaise}
+            />
             <IconText variant="body" icon="clock-outline" label={deadlineText} />
             <IconText
                 variant="body"

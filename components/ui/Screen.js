@@ -22,7 +22,7 @@ export default function Screen({ title, headerActions, onBack, children }) {
             ]}
         >
             {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
-            <View style={tw`min-h-14 flex-row items-center px-2`}>
+            <View style={tw`min-h-14 flex-row items-center border-b border-line px-2`}>
                 {(onBack || navigation.canGoBack()) && (
                     <IconButton
                         icon="arrow-left"

@@ -18,7 +18,9 @@ async function fetchSampleIds() {
     return {
         users,
         taskIds: Object.fromEntries(ownTasks.map((task) => [task.status, task.id])),
-        caseIds: Object.fromEntries(cases.map(({ kind, id }) => [kind, id])),
+        caseIds: Object.fromEntries(
+            cases.filter(({ status }) => status === 'open').map(({ kind, id }) => [kind, id]),
+        ),
         sanctionId: cases.find(({ kind }) => kind === 'sanction').subjectId,
         refundedPaymentId: payments.find((payment) => payment.status === 'refunded').id,
     };

@@ -43,6 +43,7 @@ async function tourSignUp({ page, driver, t, tapControl, captureScreen }) {
     await tapControl('taskForm.post');
     await tapControl('categories.photographer', 'radio');
     await chooseFiles(page, t('media.gallery'), await createSidewaysPhoto());
+    await page.locator('img[src*="fakeMedia"]').waitFor();
     await page.getByLabel(t('taskForm.budget'), { exact: true }).fill('500-800');
     await tapControl('modes.online', 'tab');
     await tapControl('taskForm.post');
@@ -123,6 +124,8 @@ async function tourHelper({ ids, openScreen, tapControl, captureScreen }) {
     await tapControl('actions.markDone.label');
     await captureScreen('mark-done');
     await openScreen(`/chat/${taskIds.assigned}/${users.ramesh.id}`, 'chat');
+    await tapControl('chat.allPhrases');
+    await captureScreen('chat-all-phrases');
     await tapControl('media.voiceNote');
     await captureScreen('chat-recorder');
     await openScreen(`/sanction/${ids.sanctionId}`, 'sanction');
