@@ -70,8 +70,8 @@ export function commitWrites(callback) {
         async (transaction) => {
             await callback(transaction);
         },
-        {
-            maxAttempts: 2,
-        },
+        // With attempts left, the SDK fails an assertion on a token refresh error, which stops
+        // Firestore until the app restarts.
+        { maxAttempts: 1 },
     );
 }

@@ -4,6 +4,7 @@ import { i18n } from './i18n';
 const REASON_BY_ERROR_CODE = {
     'permission-denied': 'refused',
     unavailable: 'network',
+    aborted: 'busy',
     'auth/network-request-failed': 'network',
     'functions/deadline-exceeded': 'timeout',
     // The SDK reports both a failed fetch and a server crash as `internal`.

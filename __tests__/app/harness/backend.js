@@ -1,17 +1,31 @@
 import { setRoute } from '../mocks/network';
 
-const TOKEN_LIFETIME_SECS = 24 * 3600;
+export const TOKEN_LIFETIME_SECS = 24 * 3600;
 
 export const FIREBASE_OPTIONS = { apiKey: 'test', projectId: 'demo-app-tests' };
 
+function createIdToken(userId) {
+    const claims = { sub: userId, iat: 0, exp: TOKEN_LIFETIME_SECS };
+    return `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
+}
+
 /** Lets any custom token sign in as `userId`. */
 export function stubAuth(userId) {
-    const claims = { sub: userId, iat: 0, exp: TOKEN_LIFETIME_SECS };
-    const idToken = `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`;
+    const idToken = createIdToken(userId);
     setRoute('accounts:signInWithCustomToken', () => ({
         json: { idToken, refreshToken: 'refresh', expiresIn: TOKEN_LIFETIME_SECS },
     }));
     setRoute('accounts:lookup', () => ({ json: { users: [{ localId: userId }] } }));
+}
+
+export function stubTokenRefresh(userId) {
+    setRoute('securetoken.googleapis.com', () => ({
+        json: {
+            access_token: createIdToken(userId),
+            refresh_token: 'refresh',
+            expires_in: TOKEN_LIFETIME_SECS,
+        },
+    }));
 }
 
 /** Answers a callable from `resultsByAction`. Returns a mock that records `(action, input)`. */
