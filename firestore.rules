@@ -242,16 +242,21 @@ service cloud.firestore {
                     && isUnblockedPair(offer.helperId, offer.posterId);
             }
 
+            function isBelowOfferLimit() {
+                return getData('tasks', request.resource.data.taskId).offerCount < 100;
+            }
+
             allow get: if isUser(offerId.split('_')[1]) || isUser(resource.data.posterId);
             allow list: if isPaged()
                 && (isUser(resource.data.helperId) || isUser(resource.data.posterId));
             allow create: if canWriteAs(request.resource.data.helperId)
                 && isValidOffer(request.resource.data)
                 && request.resource.data.createdAt == request.time
-                && getData('tasks', request.resource.data.taskId).offerCount < 100;
+                && isBelowOfferLimit();
             allow update: if canWriteAs(resource.data.helperId)
                 && isValidOffer(request.resource.data)
-                && request.resource.data.createdAt == resource.data.createdAt;
+                && request.resource.data.createdAt == resource.data.createdAt
+                && (resource.data.status == 'pending' || isBelowOfferLimit());
             allow update: if isUser(resource.data.helperId)
                 && changesOnly(['status', 'updatedAt'])
                 && resource.data.status == 'pending'

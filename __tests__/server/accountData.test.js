@@ -77,6 +77,17 @@ describe('deletion', () => {
         expect((await getDocument('tasks', taskId)).imageUrls).toEqual([]);
     });
 
+    test('keeps a file that the helper delivered', async () => {
+        const { poster, helper, taskId } = await driver.createAssignedJob();
+        const url = await driver.createUpload(helper, 'bin');
+        await driver.sendEvent(helper, taskId, 'markDone', {
+            files: [{ url, name: 'logo.svg', byteCount: 1 }],
+        });
+        await driver.sendEvent(poster, taskId, 'confirm');
+        await deleteAccount(helper);
+        expect(await listDocuments('uploads')).toMatchObject([{ url }]);
+    });
+
     test('erases push tokens, read markers and notices', async () => {
         const { poster } = await driver.createOfferedTask();
         await driver.registerDevice(poster);

@@ -15,11 +15,11 @@ beforeEach(async () => {
 
 /** Records writes of kind `name` until one is left. */
 function seedWriteCounter(name, nowMs = driver.clock.now()) {
-    const useTimes = Array.from(
-        { length: WRITE_LIMITS[name].maxCount - 1 },
-        (_, index) => nowMs - index - 1,
-    );
-    return getRef('rateLimits', `${name}_${helper.id}`).set({ useTimes });
+    const writes = Array.from({ length: WRITE_LIMITS[name].maxCount - 1 }, (_, index) => ({
+        documentId: `seeded${index}`,
+        time: nowMs - 1,
+    }));
+    return getRef('rateLimits', `${name}_${helper.id}`).set({ writes });
 }
 
 function sendMessage() {
@@ -49,6 +49,14 @@ describe.each([
         await write();
         expect(await getMutedUntil()).toBeUndefined();
     });
+});
+
+test('each message of a batch counts, though they share one time', async () => {
+    await seedWriteCounter('message');
+    const content = { text: 'Hello', createdAt: new Date(driver.clock.now()) };
+    await driver.sendMessage(helper, getCompositeId(taskId, helper.id), content);
+    await driver.sendMessage(helper, getCompositeId(taskId, helper.id), content);
+    expect(await getMutedUntil()).toEqual(expect.any(Date));
 });
 
 test('a mute ends ten minutes after the newest write, whatever trigger repeats', async () => {

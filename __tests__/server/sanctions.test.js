@@ -1,4 +1,5 @@
 const { DAY_MS } = require('../../functions/domain/durations');
+const { getRef } = require('../../functions/runtime/database');
 const { expectRefusal } = require('./harness/expectRefusal');
 const {
     getAccount,
@@ -220,6 +221,20 @@ describe('an appeal', () => {
             suspensionId: suspended ? sanction.id : null,
         });
         expect(await listNotices(user, noticeType)).toHaveLength(1);
+    });
+
+    test('is closed to the agent who made the report', async () => {
+        const [agent, target] = [await driver.createSupportAgent(), await driver.createUser()];
+        await driver.decideCase(await driver.submitReport(agent, target), 'warn');
+        const [warning] = await listDocuments('users', target.id, 'sanctions');
+        const caseId = await submitAppeal(target, warning);
+        await expectRefusal(driver.callAction(agent, 'getCase', { caseId }), 'ownCase');
+    });
+
+    test('lifts a stored sanction that has no case of its own', async () => {
+        await getRef('supportCases', `sanction_${sanction.id}`).delete();
+        await decideAppeal(user, sanction, 'restore');
+        expect((await getSuspension(user)).suspended).toBe(false);
     });
 
     test('is allowed once', async () => {

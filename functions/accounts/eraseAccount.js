@@ -1,5 +1,6 @@
 const { getAuth } = require('firebase-admin/auth');
 const { getFirestore } = require('firebase-admin/firestore');
+const { parseMediaUrl } = require('../domain/media');
 const { getEffectiveStatus } = require('../domain/taskStates');
 const { IDLE_STATUSES, escalateTransfer } = require('../ledger/transfers');
 const { removeUpload } = require('../media/cleanup');
@@ -57,6 +58,13 @@ function eraseCaseTarget({ id, kind }) {
     return getRef('supportCases', id).update({ title: '', ...statusChange });
 }
 
+// A delivered file stays, because the poster paid for it. removeUnusedUploads takes any other.
+async function eraseUpload(upload) {
+    if (parseMediaUrl(upload.url).extension !== 'bin') {
+        await removeUpload(upload);
+    }
+}
+
 function escalateUnpaidTransfers(userId, contactPhone) {
     const unpaidQuery = getCollection('transfers')
         .where('userId', '==', userId)
@@ -104,7 +112,7 @@ async function eraseAccount(userId) {
         await getFirestore().recursiveDelete(getCollection('users', userId, collectionId));
     }
     await deleteAuthUser(userId);
-    await forEachRecord(getCollection('uploads').where('ownerId', '==', userId), removeUpload);
+    await forEachRecord(getCollection('uploads').where('ownerId', '==', userId), eraseUpload);
     await getRef('deletions', userId).delete();
 }
 

@@ -88,7 +88,10 @@ async function refreshThread(transaction, threadId) {
 
 async function handleMessageCreated({ params: { threadId }, data: snapshot }) {
     await runTransaction((transaction) => refreshThread(transaction, threadId));
-    await countDirectWrite('message', snapshot.get('senderId'), snapshot.get('createdAt').toDate());
+    await countDirectWrite('message', snapshot.get('senderId'), {
+        documentId: snapshot.id,
+        writtenAt: snapshot.get('createdAt').toDate(),
+    });
 }
 
 async function handleReadMarkerWritten(event) {

@@ -37,4 +37,4 @@ async function closeCase(transaction, kind, subjectId) {
     }
 }
 
-module.exports = { closeCase, createCase, openCase };
+module.exports = { closeCase, createCase, getCaseRef, openCase };

@@ -1,3 +1,4 @@
+const { isDeepStrictEqual } = require('node:util');
 const { DAY_MS, HOUR_MS, MINUTE_MS } = require('../domain/durations');
 const { getRef, runTransaction } = require('./database');
 const { addMs } = require('./time');
@@ -13,19 +14,26 @@ const MUTE_DURATION_MS = 10 * MINUTE_MS;
 
 /**
  * Counts a write that the app made directly, which rules cannot count, and mutes `userId` past
- * the limit `name`. `writtenAt` identifies the write, so a repeat counts once.
+ * the limit `name`. `documentId` and `writtenAt` identify the write, so a repeat counts once.
  */
-function countDirectWrite(name, userId, writtenAt) {
+function countDirectWrite(name, userId, { documentId, writtenAt }) {
     const { maxCount, windowMs, muteField } = WRITE_LIMITS[name];
     const counterRef = getRef('rateLimits', `${name}_${userId}`);
+    const write = { documentId, time: writtenAt.getTime() };
     return runTransaction(async (transaction) => {
-        const storedTimes = (await transaction.get(counterRef))?.useTimes ?? [];
-        const knownTimes = [...new Set([...storedTimes, writtenAt.getTime()])];
+        const storedWrites = (await transaction.get(counterRef))?.writes ?? [];
+        if (storedWrites.some((stored) => isDeepStrictEqual(stored, write))) {
+            return;
+        }
+        const knownWrites = [...storedWrites, write];
         // The window ends at the newest write, because a trigger can arrive late.
-        const newestWriteAt = new Date(Math.max(...knownTimes));
-        const useTimes = knownTimes.filter((time) => newestWriteAt - time < windowMs);
-        transaction.set(counterRef, { useTimes, deleteAt: addMs(newestWriteAt, DAY_MS) });
-        if (useTimes.length > maxCount) {
+        const newestWriteAt = new Date(Math.max(...knownWrites.map(({ time }) => time)));
+        const writes = knownWrites.filter(({ time }) => newestWriteAt - time < windowMs);
+        transaction.set(counterRef, {
+            writes: writes.slice(-maxCount),
+            deleteAt: addMs(newestWriteAt, DAY_MS),
+        });
+        if (writes.length > maxCount) {
             transaction.update(getRef('users', userId), {
                 [muteField]: addMs(newestWriteAt, MUTE_DURATION_MS),
             });
@@ -36,7 +44,10 @@ function countDirectWrite(name, userId, writtenAt) {
 /** Takes the trigger event of a document under `users/{userId}` that its owner wrote. */
 async function countSettingWrite({ params: { userId }, data: { after } }) {
     if (after.exists) {
-        await countDirectWrite('setting', userId, after.updateTime.toDate());
+        await countDirectWrite('setting', userId, {
+            documentId: after.id,
+            writtenAt: after.updateTime.toDate(),
+        });
     }
 }
 

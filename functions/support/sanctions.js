@@ -3,7 +3,7 @@ const { RequestError } = require('../domain/RequestError');
 const { statementSchema } = require('../domain/eventSchemas');
 const { idSchema } = require('../domain/fieldSchemas');
 const { addNotice } = require('../notices/notices');
-const { closeCase, createCase, openCase } = require('../notices/supportCases');
+const { closeCase, createCase, getCaseRef, openCase } = require('../notices/supportCases');
 const { getAccountRef, getCollection, getRef, runTransaction } = require('../runtime/database');
 const { createRandomId } = require('../runtime/randomId');
 const { getNow } = require('../runtime/time');
@@ -15,11 +15,11 @@ function getSanctionRef(userId, sanctionId) {
 }
 
 /** Returns the fields that the case of a sanction shares with that of its appeal. */
-function getCaseFields({ targetId, title }, sanction) {
+function getCaseFields({ targetId, title, partyIds }, sanction) {
     return {
         title,
         targetId,
-        partyIds: [targetId],
+        partyIds,
         taskId: sanction.hiddenTaskIds[0] ?? null,
         reviewId: sanction.hiddenReviewId,
         sanctionAction: sanction.action,
@@ -150,17 +150,19 @@ async function liftSanction(transaction, supportCase, text) {
 
 function submitAppeal({ sanctionId, text }, { userId }) {
     return runTransaction(async (transaction) => {
-        const [sanction, user] = await Promise.all([
+        const [sanction, user, sanctionCase] = await Promise.all([
             transaction.get(getSanctionRef(userId, sanctionId)),
             transaction.get(getRef('users', userId)),
+            transaction.get(getCaseRef('sanction', sanctionId)),
         ]);
         if (sanction?.status !== 'active') {
             throw new RequestError(sanction ? 'alreadyAppealed' : 'notAllowed');
         }
         transaction.update(getSanctionRef(userId, sanctionId), { status: 'appealed' });
+        const partyIds = sanctionCase?.partyIds ?? [userId];
         await closeCase(transaction, 'sanction', sanctionId);
         await openCase(transaction, 'appeal', sanctionId, {
-            ...getCaseFields({ targetId: userId, title: user.name }, sanction),
+            ...getCaseFields({ targetId: userId, title: user.name, partyIds }, sanction),
             text,
         });
     });

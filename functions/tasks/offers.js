@@ -70,7 +70,10 @@ async function handleOfferWritten({ params, data: { before, after } }) {
         refreshOffer(transaction, params.offerId),
     );
     if (pendingOffer) {
-        await countDirectWrite('offer', pendingOffer.helperId, pendingOffer.updatedAt);
+        await countDirectWrite('offer', pendingOffer.helperId, {
+            documentId: pendingOffer.id,
+            writtenAt: pendingOffer.updatedAt,
+        });
     }
 }
 

@@ -140,7 +140,6 @@ function createDocuments() {
 }
 
 module.exports = {
-    HOME,
     SERVER_ONLY_COLLECTIONS,
     UNASSIGNED_STATUSES,
     USER_IDS,

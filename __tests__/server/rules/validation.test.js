@@ -297,3 +297,18 @@ describe('updating in offers', () => {
         },
     );
 });
+
+test.each([
+    ['pending', true],
+    ['withdrawn', false],
+])('at MAX_PENDING_OFFERS, saving a %s offer again is allowed: %s', async (status, expected) => {
+    await mergeDocuments({
+        'tasks/open': { offerCount: MAX_PENDING_OFFERS },
+        'offers/open_bidder': { status },
+    });
+    const request = requests.update('offers/open_bidder', {
+        status: 'pending',
+        updatedAt: serverTimestamp(),
+    });
+    expect(await isAllowed('bidder', request)).toBe(expected);
+});
