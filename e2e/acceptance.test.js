@@ -22,6 +22,7 @@ const {
     signUp,
     submitTask,
     tapButton,
+    tapElement,
     tapTab,
 } = require('./support/steps');
 
@@ -100,7 +101,7 @@ test('check 5: a credit waives the fee at checkout', async ({ openApp, driver })
     const page = await openApp({ user: poster, path: `/task/${taskId}` });
 
     await tapButton(page, 'Accept ₹800');
-    await page.getByRole('switch', { name: /Use 1 credit/ }).click();
+    await tapElement(page.getByRole('switch', { name: /Use 1 credit/ }));
     await expect(page.getByLabel('Fee waived by 1 credit −₹40')).toBeVisible();
     await expect(page.getByLabel('Total ₹800')).toBeVisible();
     await payWithCard(page);

@@ -7,7 +7,7 @@ const {
 const telugu = require('../locales/te.json');
 const { expect, test } = require('./support/fixtures');
 const { dropNextReply, restartWithoutBackend, restoreBackend } = require('./support/network');
-const { chooseFiles, createSidewaysPhoto } = require('./support/photos');
+const { chooseFiles, createRotatedPhoto } = require('./support/photos');
 const {
     createOfferedTask,
     createRemoteLocation,
@@ -22,6 +22,7 @@ const {
     sendText,
     tapAndConfirm,
     tapButton,
+    tapElement,
     tapRadio,
     tapTab,
 } = require('./support/steps');
@@ -53,7 +54,7 @@ test('a photo and a voice message reach the other side', async ({ openApp, drive
     const page = await openApp({ user: helper, path: chatPath, permissions: ['microphone'] });
 
     await tapButton(page, 'Photo');
-    await chooseFiles(page, 'Gallery', await createSidewaysPhoto());
+    await chooseFiles(page, 'Gallery', await createRotatedPhoto());
     await expect(getText(page, 'Sent')).toBeVisible();
     await tapButton(page, 'Voice note');
     await tapButton(page, 'Tap to record');
@@ -89,7 +90,7 @@ test('a job without typing', async ({ openApp, driver }) => {
     await tapButton(posterPage, /Accept ₹800/);
     await payWithCard(posterPage);
 
-    await getText(helperPage, telugu.actions.markDone.label).click();
+    await tapElement(getText(helperPage, telugu.chat.markDonePrompt));
     await tapButton(helperPage, telugu.actions.markDone.label);
     await tapButton(helperPage, telugu.actions.markDone.confirm);
     await tapAndConfirm(posterPage, 'Confirm Complete', 'Release ₹800');
@@ -125,7 +126,7 @@ test('only the available, unblocked plumber 3 km away gets an alert', async ({
     const [plumber, , blockedPlumber, unavailablePlumber] = helpers;
     await getAccountRef(poster.id).update({ blockedIds: [blockedPlumber.id] });
     const settingsPage = await openApp({ user: unavailablePlumber, path: '/alerts' });
-    await settingsPage.getByRole('switch', { name: /Available for work/ }).click();
+    await tapElement(settingsPage.getByRole('switch', { name: /Available for work/ }));
     await expect.poll(() => readRecord('alertSubscriptions', unavailablePlumber.id)).toBeNull();
     const page = await openApp({ user: plumber });
     await expect
@@ -181,7 +182,7 @@ test('a reported chat leads to a suspension, which the user sees and appeals', a
         user: await driver.signUp({ isSupport: true }),
         path: '/support',
     });
-    await tapTab(supportPage, 'Reports');
+    await tapRadio(supportPage, 'Reports');
     await tapButton(supportPage, /Harish/);
     await expect(getText(supportPage, 'Tell me your OTP')).toBeVisible();
     await tapRadio(supportPage, 'Suspend');
@@ -194,4 +195,26 @@ test('a reported chat leads to a suspension, which the user sees and appeals', a
     await fillField(helperPage, 'If this is wrong, tell us why', 'I meant the start code.');
     await tapButton(helperPage, 'Appeal');
     await expect(getText(helperPage, 'Your appeal is with support.')).toBeVisible();
+});
+
+test('support lifts a suspension that was not appealed', async ({ openApp, driver }) => {
+    const agent = await driver.signUp({ isSupport: true });
+    const user = await driver.signUp({ name: 'Gopal' });
+    const caseId = await driver.submitReport(await driver.createUser(), user);
+    await driver.callAction(agent, 'decideCase', {
+        caseId,
+        decision: 'suspend',
+        text: 'You sent spam.',
+    });
+    const userPage = await openApp({ user });
+    await tapButton(userPage, 'See why');
+
+    const supportPage = await openApp({ user: agent, path: '/support' });
+    await tapRadio(supportPage, 'Actions taken');
+    await tapButton(supportPage, /Gopal/);
+    await tapRadio(supportPage, 'Restore');
+    await fillField(supportPage, 'Reason', 'We had the wrong person.');
+    await tapAndConfirm(supportPage, 'Decide', 'Confirm');
+
+    await expect(getText(userPage, 'We had the wrong person.')).toBeVisible();
 });

@@ -12,6 +12,7 @@ const {
     submitTask,
     tapAndConfirm,
     tapButton,
+    tapElement,
     tapRadio,
 } = require('./support/steps');
 
@@ -25,7 +26,7 @@ async function openJobForBoth(openApp, { poster, helper, jobPath }) {
 async function downloadText(page, buttonName) {
     const [download] = await Promise.all([
         page.waitForEvent('download'),
-        getButton(page, buttonName).first().click(),
+        tapElement(getButton(page, buttonName).first()),
     ]);
     return readText(await download.createReadStream());
 }

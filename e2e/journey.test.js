@@ -8,6 +8,7 @@ const {
     submitTask,
     tapAndConfirm,
     tapButton,
+    tapElement,
     tapRadio,
     tapTab,
 } = require('./support/steps');
@@ -41,7 +42,7 @@ test('journey: two new accounts go from sign-up to both reviews', async ({ openA
 
     await test.step('the helper finds it and makes an offer', async () => {
         await tapTab(helper, 'Browse');
-        await getText(helper, TITLE).click();
+        await tapElement(getText(helper, TITLE));
         await tapButton(helper, 'Make Offer');
         await expect(helper.getByText(/Flat 402/)).toBeHidden();
         await fillField(helper, 'Your price', '750');

@@ -1,6 +1,6 @@
 const { setFaults } = require('../dev/functions/faults');
 const { expect, test } = require('./support/fixtures');
-const { chooseFiles, createSidewaysPhoto, fetchImageMetadata } = require('./support/photos');
+const { chooseFiles, createRotatedPhoto, fetchImageMetadata } = require('./support/photos');
 const { createParties, readRecord } = require('./support/scenarios');
 const { fillOnlineTask, getButton, getText, submitTask, tapButton } = require('./support/steps');
 
@@ -62,7 +62,7 @@ test('a photo is stored upright at 1600 px with no tags, and another user sees i
     const page = await openApp({ user: poster });
     await fillOnlineTask(page, 'Task with a photo');
 
-    await chooseFiles(page, 'Gallery', await createSidewaysPhoto());
+    await chooseFiles(page, 'Gallery', await createRotatedPhoto());
     await expect(getButton(page, 'Remove photo 1')).toBeVisible();
     const taskId = await submitTask(page);
 
@@ -85,7 +85,7 @@ test('a failed upload shows Retry, and the task posts without that photo', async
     await fillOnlineTask(page, 'Task with a failed photo');
     await setFaults({ upload: 'failNext' });
 
-    await chooseFiles(page, 'Gallery', await createSidewaysPhoto());
+    await chooseFiles(page, 'Gallery', await createRotatedPhoto());
     await expect(getButton(page, 'Retry')).toBeVisible();
 
     expect(await readRecord('tasks', await submitTask(page))).toMatchObject({ imageUrls: [] });
@@ -95,7 +95,7 @@ test('Retry uploads a failed profile photo', async ({ openApp, driver }) => {
     const user = await driver.signUp();
     const page = await openApp({ user, path: '/profile/edit' });
     await setFaults({ upload: 'failNext' });
-    await chooseFiles(page, 'Gallery', await createSidewaysPhoto());
+    await chooseFiles(page, 'Gallery', await createRotatedPhoto());
 
     await tapButton(page, 'Retry');
     await tapButton(page, 'Save');

@@ -54,7 +54,7 @@ test('a job that was never opened keeps its address with no signal', async ({
     await tapTab(page, 'My work');
     await tapButton(page, /Fix a leaking tap/);
 
-    await expect(getText(page, 'Flat 9B, Kondapur')).toBeVisible();
+    await expect(getText(page, 'Work address: Flat 9B, Kondapur')).toBeVisible();
     await expect(getButton(page, 'Call')).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import { getHomeLocation } from '../helpers/account';
 import { toRequestError } from '../helpers/errors';
 import { fetchCurrentPoint, resolveLocation } from '../helpers/location';
 import { useAccount } from '../stores/session';
+import { useLastOrigin } from '../stores/viewPreferences';
 import useForegroundEffect from './useForegroundEffect';
 
 // A smaller move keeps the origin, so that GPS jitter does not reload the list.
@@ -44,6 +45,10 @@ export default function useBrowseOrigin() {
         fetchPosition(false).then(setPosition);
     }, []);
     useForegroundEffect(() => updatePosition(false));
+    useEffect(() => {
+        useLastOrigin.setState({ origin: position?.location ?? null });
+        return () => useLastOrigin.setState({ origin: null });
+    }, [position]);
 
     return {
         origin: position && (position.location ?? home),

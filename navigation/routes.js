@@ -1,3 +1,5 @@
+const PRELOAD_DELAY_MS = 1000;
+
 /**
  * The stack screens of a signed-in user, by route name. `path` is the link that opens a screen.
  * A screen's module is evaluated on first use, which shortens the launch.
@@ -36,8 +38,8 @@ export const STACK_ROUTES = {
     SupportCase: { path: 'support/:caseId', load: () => require('../screens/SupportCaseScreen') },
 };
 
-/** Evaluates the screen that most taps open while the app is idle. Returns a cancel function. */
+/** Evaluates the screen that most taps open, after the launch. Returns a cancel function. */
 export function preloadTaskDetail() {
-    const callbackId = requestIdleCallback(STACK_ROUTES.TaskDetail.load);
-    return () => cancelIdleCallback(callbackId);
+    const timeoutId = setTimeout(STACK_ROUTES.TaskDetail.load, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
 }

@@ -20,6 +20,7 @@ function RepostForm({ sourceTask, values, onPosted }) {
         <TaskForm
             form={form}
             guardsChanges
+            isDeadlineFirst
             submitLabel={t('taskForm.post')}
             banner={
                 <Banner

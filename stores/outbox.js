@@ -9,7 +9,8 @@ import { assertCanWrite, useSession } from './session';
 import { trackUpload } from './uploads';
 
 const EMPTY_VALUES = { text: '', photos: [], voiceNotes: [], documents: [] };
-const TRANSIENT_REASONS = ['network', 'timeout', 'busy', 'uploadFailed', 'unknown'];
+// 'signedOut': when a token refresh fails, the Functions SDK sends the call without a token.
+const TRANSIENT_REASONS = ['network', 'timeout', 'busy', 'signedOut', 'uploadFailed', 'unknown'];
 const MAX_FAILURE_COUNT = 8;
 const OFFLINE_RETRY_DELAY_MS = 10 * SECOND_MS;
 // A sent item stays until the listener has had time to deliver the server's copy.

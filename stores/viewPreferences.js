@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { createUserStore } from './persistedStore';
 
 export const useBrowseFilters = createUserStore('browseFilters', {
@@ -9,3 +10,6 @@ export const useBrowseFilters = createUserStore('browseFilters', {
 });
 
 export const useHomeSegment = createUserStore('homeSegment', { segment: 'tasks' });
+
+/** The position that Nearby measures from, or null for the home area. Task Detail uses it too. */
+export const useLastOrigin = create(() => ({ origin: null }));

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { DAY_MS, SECOND_MS } from '../../functions/domain/durations';
 import { getMessagesSource } from '../../helpers/chat';
 import { returnToForeground, tapLabel, tapText, typeText } from './harness/actions';
-import { stubCallable, stubCallableRefusal, stubMessageWrites } from './harness/backend';
-import { saveList } from './harness/fixtures';
+import {
+    TOKEN_LIFETIME_SECS,
+    stubCallable,
+    stubCallableRefusal,
+    stubMessageWrites,
+    stubTokenRefresh,
+} from './harness/backend';
+import { NOW, USER_ID, saveList, saveMessages } from './harness/fixtures';
 import { launchScreen, setServerReachable } from './harness/launchApp';
 
 const CHAT_PATH = 'chat/job/asha';
@@ -37,6 +44,16 @@ describe('the outbox', () => {
         expect(storedTexts).toEqual(['one', 'two', 'three']);
     });
 
+    test('sends a message that was written with no signal and an expired token', async () => {
+        await launchScreen(CHAT_PATH);
+        jest.setSystemTime(NOW + TOKEN_LIFETIME_SECS * SECOND_MS);
+        await sendMessages(['one']);
+        stubTokenRefresh(USER_ID);
+        const storedTexts = stubMessageWrites();
+        await setServerReachable();
+        expect(storedTexts).toEqual(['one']);
+    });
+
     test('sends the message behind a refused item', async () => {
         await launchScreen('job/job');
         await tapText('On my way');
@@ -67,6 +84,15 @@ describe('the outbox', () => {
         ]);
     });
 
+    test('sends an item again that reached the server without a token', async () => {
+        stubCallableRefusal('tasks', 'signedOut');
+        await launchScreen('job/job');
+        await tapText('On my way');
+        const recordCall = stubCallable('tasks', { sendEvent: {} });
+        await returnToForeground();
+        expect(recordCall).toHaveBeenCalledTimes(1);
+    });
+
     test('shows why a task event was refused', async () => {
         stubCallableRefusal('tasks', 'eventNotAllowed');
         await launchScreen('job/job');
@@ -75,7 +101,23 @@ describe('the outbox', () => {
     });
 });
 
+test('choosing a phrase collapses the expanded list', async () => {
+    await launchScreen(CHAT_PATH);
+    await tapLabel('All ready phrases');
+    expect(screen.getByLabelText('All ready phrases')).toBeExpanded();
+    await tapText('Thank you');
+    expect(screen.getByLabelText('All ready phrases')).toBeCollapsed();
+});
+
 describe('the message list', () => {
+    test('renames the day of a time phrase after midnight', async () => {
+        saveMessages([{ phraseKey: 'comeAt', phraseValue: NOW + DAY_MS }]);
+        await launchScreen(CHAT_PATH);
+        jest.setSystemTime(NOW + DAY_MS);
+        await sendMessages(['one']);
+        expect(screen.getByText(/come.*Today/)).toBeOnTheScreen();
+    });
+
     test('puts no accessible view around a button, which would hide it from VoiceOver', async () => {
         await launchScreen(CHAT_PATH);
         const ancestors = listHostAncestors(screen.getByLabelText('Listen'));

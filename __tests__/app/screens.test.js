@@ -54,7 +54,7 @@ describe('offline start', () => {
     test.each([
         ['', 'My work', 'Clear the drain'],
         ['browse', 'Paint the gate', 'Make Offer'],
-        ['chats', 'Ravi Kumar', 'Mark Done'],
+        ['chats', 'Ravi Kumar', 'Finished? Mark Done'],
         ['profile', 'Help and legal', 'How Sameep works'],
         ['task/own', 'Cancel task', 'Cancel this task?'],
         ['task/nearby', 'Make Offer', 'Send offer'],
@@ -173,4 +173,24 @@ describe('a render error', () => {
         await tapText('Start again');
         expect(screen.getByText('Namaste, Asha')).toBeOnTheScreen();
     });
+});
+
+test('confirming a job names the extra that is still unpaid', async () => {
+    saveRecord(getTaskSource(JOB.id), {
+        ...JOB,
+        posterId: USER_ID,
+        helperId: 'ravi',
+        status: 'done_pending',
+        autoCompleteAt: JOB.dueAt,
+        extraId: 'extra',
+        extraPaise: 25000,
+    });
+    await launchScreen('job/job');
+    await tapText('Confirm Complete');
+    expect(screen.getByText(/The ₹250 extra is not included/)).toBeOnTheScreen();
+});
+
+test('Task Detail shows a helper the distance', async () => {
+    await launchScreen('task/nearby');
+    expect(screen.getByText('0.5 km · Madhapur')).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { mentionsCodeOrAdvance } from '../../functions/domain/riskyText';
-import { getMessageText } from '../../helpers/messageText';
 import useAppTheme from '../../hooks/useAppTheme';
 import PhotoStrip from '../media/PhotoStrip';
 import VoicePlayer from '../media/VoicePlayer';
@@ -16,12 +15,12 @@ import RefusedItem from './RefusedItem';
 const STATUS_ICONS = { pending: 'clock-outline', sent: 'check', seen: 'check-all' };
 const PHOTO_SIZE = { width: 176, height: 176 };
 
-/** A message has a `status` only if it is the user's own. */
-function MessageBubble({ message, children }) {
+/** `text` is from getMessageText. A message has a `status` only if it is the user's own. */
+function MessageBubble({ message, text, children }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const { status, imageUrl, imageUri, voiceUrl, voiceUri, voiceSecs } = message;
-    const text = getMessageText(message);
+
     return (
         <View
             style={tw`gap-1 rounded-2xl px-3 py-2 ${status ? 'rounded-br-md bg-primarySoft' : 'rounded-bl-md border border-line bg-surface'}`}
@@ -30,6 +29,7 @@ function MessageBubble({ message, children }) {
             {imageUri && (
                 <Image
                     source={imageUri}
+                    accessible
                     accessibilityLabel={t('chat.photo')}
                     style={[tw`rounded-xl`, PHOTO_SIZE]}
                 />
@@ -74,7 +74,11 @@ function MessageBubble({ message, children }) {
 
 // Each snapshot rebuilds every message object, though at most one of them has changed.
 function arePropsEqual(previous, next) {
-    return shallow(previous.message, next.message) && previous.children === next.children;
+    return (
+        shallow(previous.message, next.message) &&
+        previous.text === next.text &&
+        previous.children === next.children
+    );
 }
 
 export default memo(MessageBubble, arePropsEqual);

@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { listNearbyAmounts } from '../../functions/domain/money';
 import { PHRASES, listPhraseKeys } from '../../functions/domain/phrases';
 import { formatPhrase } from '../../helpers/messageText';
 import useAppTheme from '../../hooks/useAppTheme';
@@ -56,7 +57,7 @@ function PhraseBar({ task, isExpanded, onExpandedChange, onSend }) {
             {openKey && (
                 <PhraseValueSheet
                     phraseKey={openKey}
-                    budgetPaise={task.budgetPaise}
+                    suggestedAmounts={listNearbyAmounts(task.budgetPaise)}
                     onSend={onSend}
                     onClose={() => setOpenKey(null)}
                 />

@@ -11,7 +11,13 @@ import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 
 /** Asks for the amount or time of a phrase, then calls `onSend({ phraseKey, phraseValue })`. */
-export default function PhraseValueSheet({ phraseKey, budgetPaise, onSend, onClose }) {
+export default function PhraseValueSheet({
+    phraseKey,
+    title = formatPhrase(phraseKey),
+    suggestedAmounts,
+    onSend,
+    onClose,
+}) {
     const { t } = useTranslation();
     const { valueType } = PHRASES[phraseKey];
     const { control, submit } = useSchemaForm({
@@ -23,13 +29,13 @@ export default function PhraseValueSheet({ phraseKey, budgetPaise, onSend, onClo
         },
     });
     return (
-        <Sheet title={formatPhrase(phraseKey)} onClose={onClose}>
+        <Sheet title={title} onClose={onClose}>
             {valueType === 'amount' ? (
                 <AmountField
                     control={control}
                     name="phraseValue"
                     label={t('common.amount')}
-                    basePaise={budgetPaise}
+                    suggestedAmounts={suggestedAmounts}
                 />
             ) : (
                 <Field control={control} name="phraseValue" label={t('common.time')}>

@@ -9,13 +9,15 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
+const LABEL_KEY_BY_EVENT = { markDone: 'chat.markDonePrompt', confirm: 'actions.confirm.label' };
+
 /** Returns the locale key of the thread's next action and the screen that holds it. */
 function getNextAction(task, helperId, offer) {
     const taskId = task.id;
     if (task.helperId === helperId) {
-        const event = task.events.find((name) => ['markDone', 'confirm'].includes(name));
+        const event = task.events.find((name) => name in LABEL_KEY_BY_EVENT);
         return {
-            labelKey: event ? `actions.${event}.label` : 'task.openJob',
+            labelKey: LABEL_KEY_BY_EVENT[event] ?? 'task.openJob',
             screen: 'ActiveTask',
             params: { taskId },
         };

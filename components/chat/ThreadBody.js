@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getMessageText } from '../../helpers/messageText';
 import { getOfferSource } from '../../helpers/offers';
 import useAppTheme from '../../hooks/useAppTheme';
 import useDocument from '../../hooks/useDocument';
@@ -41,7 +42,7 @@ export default function ThreadBody({ task, helperId, otherId }) {
                 messages={messages}
                 list={list}
                 renderMessage={(message) => (
-                    <MessageBubble message={message}>
+                    <MessageBubble message={message} text={getMessageText(message)}>
                         {message.id === counterOffer?.id && (
                             <CounterOfferButton task={task} amountPaise={message.phraseValue} />
                         )}

@@ -1,15 +1,10 @@
 import { useController } from 'react-hook-form';
-import {
-    formatRupees,
-    listNearbyAmounts,
-    parseRupees,
-    toAmountText,
-} from '../../functions/domain/money';
+import { formatRupees, parseRupees, toAmountText } from '../../functions/domain/money';
 import ChipGroup from './ChipGroup';
 import TextField from './TextField';
 
-/** A rupee field. With `basePaise`, it also has one-tap amounts around that sum. */
-export default function AmountField({ control, name, basePaise, ...fieldProps }) {
+/** A rupee field. `suggestedAmounts` are the paise of its one-tap chips. */
+export default function AmountField({ control, name, suggestedAmounts = [], ...fieldProps }) {
     const {
         field: { value, onChange },
     } = useController({ control, name });
@@ -23,9 +18,9 @@ export default function AmountField({ control, name, basePaise, ...fieldProps })
                 inputMode="decimal"
                 {...fieldProps}
             />
-            {basePaise && (
+            {suggestedAmounts.length > 0 && (
                 <ChipGroup
-                    values={listNearbyAmounts(basePaise)}
+                    values={suggestedAmounts}
                     value={parseRupees(value)}
                     getLabel={formatRupees}
                     onChange={(paise) => onChange(toAmountText(paise))}

@@ -40,17 +40,18 @@ export default function CodeForm({ form, phone, onResend }) {
                 onChangeText={(text) => oneTimeCodeSchema.safeParse(text).success && form.submit()}
             />
             <ErrorBanner error={resend.error} />
-            <Button
-                variant="text"
-                label={
-                    remainingSecs > 0
-                        ? t('code.resendIn', { seconds: remainingSecs })
-                        : t('code.resend')
-                }
-                disabled={remainingSecs > 0}
-                isLoading={resend.isRunning}
-                onPress={resend.run}
-            />
+            {remainingSecs > 0 ? (
+                <AppText colour="muted" style={tw`py-2.5 text-center`}>
+                    {t('code.resendIn', { seconds: remainingSecs })}
+                </AppText>
+            ) : (
+                <Button
+                    variant="text"
+                    label={t('code.resend')}
+                    isLoading={resend.isRunning}
+                    onPress={resend.run}
+                />
+            )}
         </FormBody>
     );
 }

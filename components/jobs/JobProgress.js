@@ -19,7 +19,11 @@ export default function JobProgress({ status }) {
                     <View
                         style={tw`h-1.5 rounded-full ${index <= currentIndex ? 'bg-primary' : 'bg-line'}`}
                     />
-                    <AppText variant="micro" colour={index <= currentIndex ? 'primary' : 'muted'}>
+                    <AppText
+                        variant="micro"
+                        colour={index <= currentIndex ? 'primary' : 'muted'}
+                        style={tw`px-1 text-center`}
+                    >
                         {t(`job.steps.${step}`)}
                     </AppText>
                 </View>

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HOUR_MS } from '../../functions/domain/durations';
 import { addCalendarEvent } from '../../helpers/calendarEvents';
@@ -38,8 +39,15 @@ export default function ScheduleSection({ task }) {
                         )}
                     />
                 )}
-                <JobEventButton task={task} event="acceptTime" details={{ time: proposedTime }} />
-                <JobEventButton task={task} event="declineTime" variant="text" />
+                {/* The key gives the answer to each proposal its own request id. */}
+                <Fragment key={proposedTime}>
+                    <JobEventButton
+                        task={task}
+                        event="acceptTime"
+                        details={{ time: proposedTime }}
+                    />
+                    <JobEventButton task={task} event="declineTime" variant="text" />
+                </Fragment>
                 {!mustAnswer && <JobEventButton task={task} event="proposeTime" />}
                 <AsyncButton
                     variant="text"

@@ -41,6 +41,7 @@ function MapCanvas({
     const viewport = { ...camera, ...size };
     const clusterIndex = useMemo(() => createClusterIndex(tasks), [tasks]);
     const pins = listPins(viewport, clusterIndex);
+    const zoomButtonCentres = [30, 74].map((y) => ({ x: size.width - 30, y }));
     const scaleKm = getScaleBarKm(viewport);
 
     function moveCamera(transform) {
@@ -59,7 +60,10 @@ function MapCanvas({
                     shadedKm={shadedKm}
                     showsOrigin={!isStatic}
                 />
-                <AreaLabels viewport={viewport} markers={pins} />
+                <AreaLabels
+                    viewport={viewport}
+                    markers={isStatic ? [] : [...pins, ...zoomButtonCentres]}
+                />
                 {pins.map((pin) => (
                     <PricePin
                         key={pin.tasks[0].id}

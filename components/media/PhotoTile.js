@@ -21,7 +21,12 @@ export default function PhotoTile({ photo, number, onRetry, onRemove }) {
             {photo.url ? (
                 <StoredImage url={photo.url} label={label} style={tw`flex-1`} />
             ) : (
-                <Image source={photo.thumbnailUri} accessibilityLabel={label} style={tw`flex-1`} />
+                <Image
+                    source={photo.thumbnailUri}
+                    accessible
+                    accessibilityLabel={label}
+                    style={tw`flex-1`}
+                />
             )}
             {isUploading && (
                 <ProgressBar

@@ -7,6 +7,7 @@ export default function StoredImage({ url, label = '', isFullSize = false, style
     const thumbnailUri = resolveMediaUrl(getThumbnailUrl(url));
     return (
         <Image
+            accessible={label !== ''}
             accessibilityLabel={label}
             source={isFullSize ? resolveMediaUrl(url) : thumbnailUri}
             placeholder={isFullSize ? thumbnailUri : null}

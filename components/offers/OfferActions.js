@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCompositeId } from '../../functions/domain/ids';
+import { listNearbyAmounts } from '../../functions/domain/money';
 import useAppTheme from '../../hooks/useAppTheme';
 import { enqueueOutboxItem } from '../../stores/outbox';
 import ChatButton from '../chat/ChatButton';
 import PhraseValueSheet from '../chat/PhraseValueSheet';
 import Button from '../ui/Button';
+
+const COUNTER_OFFER_STEPS = [-3, -2, -1];
 
 /** The poster's buttons on a pending offer. */
 export default function OfferActions({ task, offer: { taskId, helperId, amountPaise } }) {
@@ -39,7 +42,8 @@ export default function OfferActions({ task, offer: { taskId, helperId, amountPa
             {isCountering && (
                 <PhraseValueSheet
                     phraseKey="counterOffer"
-                    budgetPaise={task.budgetPaise}
+                    title={t('offers.counter')}
+                    suggestedAmounts={listNearbyAmounts(amountPaise, COUNTER_OFFER_STEPS)}
                     onSend={sendCounterOffer}
                     onClose={() => setIsCountering(false)}
                 />

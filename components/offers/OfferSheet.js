@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { listNearbyAmounts } from '../../functions/domain/money';
 import useOfferForm from '../../hooks/useOfferForm';
 import { useRecording } from '../../stores/recording';
 import AmountField from '../forms/AmountField';
@@ -43,7 +44,7 @@ export default function OfferSheet({ task, pendingOffer, onClose }) {
                 name="amountPaise"
                 label={t('offers.amount')}
                 hint={t(task.negotiable ? 'offers.keepAll' : 'offers.fixedHint')}
-                basePaise={task.negotiable ? task.budgetPaise : undefined}
+                suggestedAmounts={task.negotiable ? listNearbyAmounts(task.budgetPaise) : []}
                 readOnly={!task.negotiable}
             />
             <Field control={control} name="voiceNotes" label={t('media.voiceNote')} isOptional>

@@ -23,7 +23,7 @@ export default function PinPicker({ start, onSelect, onClose }) {
     return (
         <ModalLayer label={t('places.pin')} onClose={onClose}>
             <Screen title={t('places.pin')} onBack={onClose}>
-                <View style={tw`flex-1 gap-3 px-4 pb-3`}>
+                <View style={tw`flex-1 gap-3 px-4 py-3`}>
                     <AppText colour="muted">{t('places.pinHint')}</AppText>
                     <AreaMap origin={start} spanKm={4} onMove={setPoint} style={tw`flex-1`}>
                         {/* The bottom padding puts the tip of the pin on the map's centre. */}

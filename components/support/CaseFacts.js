@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatMobile } from '../../functions/domain/phone';
 import { formatDayAndTime } from '../../helpers/dates';
 import { openDialler } from '../../helpers/links';
+import { getMessageText } from '../../helpers/messageText';
 import { getDisplayName } from '../../helpers/people';
 import MessageBubble from '../chat/MessageBubble';
 import TimelineEntry from '../jobs/TimelineEntry';
@@ -95,7 +96,7 @@ export default function CaseFacts({ supportCase }) {
                                 variant="caption"
                                 colour="muted"
                             >{`${getSenderName(message)} · ${formatDayAndTime(message.createdAt)}`}</AppText>
-                            <MessageBubble message={message} />
+                            <MessageBubble message={message} text={getMessageText(message)} />
                         </View>
                     ))}
                 </Section>

@@ -27,7 +27,7 @@ export default function TaskCard({ task, origin, badge }) {
                     <View style={tw`flex-row items-center gap-2`}>
                         <AppText
                             variant="label"
-                            numberOfLines={1}
+                            numberOfLines={2}
                             style={[tw`flex-1`, { color: tint }]}
                         >
                             {t(`categories.${task.category}`)}

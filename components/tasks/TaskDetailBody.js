@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { getHomeLocation } from '../../helpers/account';
 import useAppTheme from '../../hooks/useAppTheme';
+import { useAccount } from '../../stores/session';
+import { useLastOrigin } from '../../stores/viewPreferences';
 import AreaMap from '../map/AreaMap';
 import PersonRow from '../people/PersonRow';
 import Card from '../ui/Card';
@@ -15,10 +18,12 @@ const APPROXIMATE_RADIUS_KM = 0.5;
 export default function TaskDetailBody({ task, footer, children }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
+    const home = getHomeLocation(useAccount());
+    const origin = useLastOrigin().origin ?? home;
     return (
         <ScrollBody footer={footer}>
             <OfflineBanner message={t('offline.savedData')} />
-            <TaskSummary task={task} />
+            <TaskSummary task={task} origin={task.role === 'poster' ? null : origin} />
             {children}
             <Section title={t('task.postedBy')}>
                 <Card>

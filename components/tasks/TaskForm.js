@@ -17,14 +17,20 @@ import SwitchRow from '../ui/SwitchRow';
 import CategoryGrid from './CategoryGrid';
 
 /** The fields of `form`, which comes from useTaskForm, below an optional `banner`. */
-export default function TaskForm({ form, banner, ...bodyProps }) {
+export default function TaskForm({ form, banner, isDeadlineFirst = false, ...bodyProps }) {
     const { t } = useTranslation();
     const home = getHomeLocation(useAccount());
     const { control } = form;
     const mode = useWatch({ control, name: 'mode' });
+    const deadlineField = (
+        <Field control={control} name="deadline" label={t('taskForm.deadline')}>
+            {(field) => <TimeInput {...field} />}
+        </Field>
+    );
     return (
         <FormBody form={form} {...bodyProps}>
             {banner}
+            {isDeadlineFirst && deadlineField}
             <Field control={control} name="category" label={t('taskForm.category')}>
                 {({ value, onChange }) => (
                     <CategoryGrid
@@ -96,9 +102,7 @@ export default function TaskForm({ form, banner, ...bodyProps }) {
                     />
                 </>
             )}
-            <Field control={control} name="deadline" label={t('taskForm.deadline')}>
-                {(field) => <TimeInput {...field} />}
-            </Field>
+            {!isDeadlineFirst && deadlineField}
         </FormBody>
     );
 }

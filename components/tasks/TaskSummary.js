@@ -14,7 +14,7 @@ import IconText from '../ui/IconText';
 import CategoryIcon from './CategoryIcon';
 import StatusBadge from './StatusBadge';
 
-export default function TaskSummary({ task }) {
+export default function TaskSummary({ task, origin }) {
     const { t } = useTranslation();
     const { tw } = useAppTheme();
     const deadlineText = t('task.due', { time: formatDayAndTime(task.dueAt ?? task.deadline) });
@@ -55,7 +55,7 @@ export default function TaskSummary({ task }) {
             <IconText
                 variant="body"
                 icon={task.mode === 'online' ? 'web' : 'map-marker-outline'}
-                label={formatTaskLocation(task)}
+                label={formatTaskLocation(task, origin)}
             />
         </Card>
     );

@@ -21,7 +21,13 @@ export default function TabScreen({ title, subtitle, headerActions, headerConten
             >
                 <View style={tw`min-h-11 flex-row items-center gap-2`}>
                     <View style={tw`flex-1`}>
-                        <AppText role="heading" variant="title" colour="onHeader" numberOfLines={1}>
+                        <AppText
+                            role="heading"
+                            variant="title"
+                            colour="onHeader"
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                        >
                             {title}
                         </AppText>
                         {subtitle}

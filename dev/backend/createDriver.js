@@ -16,7 +16,7 @@ const { createRandomId } = require('../../functions/runtime/randomId');
 const { refreshAlertSubscription } = require('../../functions/tasks/alertSubscriptions');
 const { AREAS } = require('../sample/areas');
 
-const IDLE_TRIGGERS = { offerWritten: { run() {} }, messageCreated: { run() {} } };
+const NO_OP_TRIGGERS = { offerWritten: { run() {} }, messageCreated: { run() {} } };
 
 function createPhoneNumber() {
     return `98${randomInt(1e7, 1e8)}`;
@@ -35,7 +35,7 @@ async function captureChange(ref, write) {
  */
 function createDriver(backend, { runsTriggers = true } = {}) {
     const { callAction, services } = backend;
-    const functions = runsTriggers ? backend.functions : IDLE_TRIGGERS;
+    const functions = runsTriggers ? backend.functions : NO_OP_TRIGGERS;
 
     async function getLatestCode(phone) {
         const [message] = await services.sms.listSentTo(parseMobile(phone));

@@ -2,6 +2,7 @@ const path = require('node:path');
 const { getStateDirectory } = require('../../dev/launcher/paths');
 const { LANGUAGES } = require('../../functions/domain/languages');
 const { expect, test } = require('../support/fixtures');
+const { tapElement } = require('../support/steps');
 const { listPageDefects, scrollOneView } = require('./pageChecks');
 const { fetchSampleIds } = require('./sampleIds');
 const { TOURS } = require('./tours');
@@ -36,10 +37,7 @@ function createSteps(page, language, directory) {
         t,
         captureScreen,
         tapControl: (key, role = 'button') =>
-            page
-                .getByRole(role, { name: t(key), exact: true })
-                .last()
-                .click(),
+            tapElement(page.getByRole(role, { name: t(key), exact: true }).last()),
         async openScreen(appPath, name) {
             await page.goto(appPath);
             await captureScreen(name);

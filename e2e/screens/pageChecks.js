@@ -3,17 +3,17 @@ const english = require('../../locales/en.json');
 
 const RAW_KEY = new RegExp(`\\b(?:${Object.keys(english).join('|')})\\.[a-zA-Z_]{3,}|\\{\\{`, 'g');
 
-// Runs in the browser. The map and sideways scrollers hold content past the edge by design.
+// Runs in the browser. The map and horizontal scrollers hold content past the edge by design.
 function findOverflowingTexts() {
-    const isInSidewaysScroller = (element) =>
+    const isInHorizontalScroller = (element) =>
         element !== null &&
         (getComputedStyle(element).overflowX === 'auto' ||
-            isInSidewaysScroller(element.parentElement));
+            isInHorizontalScroller(element.parentElement));
     return [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
         .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
         .filter((element) => {
             const { left, right } = element.getBoundingClientRect();
-            return (left < -1 || right > window.innerWidth + 1) && !isInSidewaysScroller(element);
+            return (left < -1 || right > window.innerWidth + 1) && !isInHorizontalScroller(element);
         })
         .filter((element) => !element.closest('[role="group"]:has(svg)'))
         .map((element) => element.textContent);

@@ -1,5 +1,5 @@
 const { createPhoneNumber } = require('../../dev/backend/createDriver');
-const { chooseFiles, createSidewaysPhoto } = require('../support/photos');
+const { chooseFiles, createRotatedPhoto } = require('../support/photos');
 
 // react-native-copilot passes no label to its Modal. Only a browser makes that a dialog.
 const UNNAMED_TOUR_DIALOG = 'aria-dialog-name: <div aria-modal="true" role="dialog">';
@@ -42,7 +42,7 @@ async function tourSignUp({ page, driver, t, tapControl, captureScreen }) {
     await tapControl('tabs.home', 'tab');
     await tapControl('taskForm.post');
     await tapControl('categories.photographer', 'radio');
-    await chooseFiles(page, t('media.gallery'), await createSidewaysPhoto());
+    await chooseFiles(page, t('media.gallery'), await createRotatedPhoto());
     await page.locator('img[src*="fakeMedia"]').waitFor();
     await page.getByLabel(t('taskForm.budget'), { exact: true }).fill('500-800');
     await tapControl('modes.online', 'tab');

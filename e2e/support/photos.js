@@ -2,7 +2,7 @@ const sharp = require('sharp');
 const { tapButton } = require('./steps');
 
 /** Creates an 1800 × 1200 JPEG with GPS tags whose EXIF orientation turns it upright. */
-async function createSidewaysPhoto() {
+async function createRotatedPhoto() {
     const buffer = await sharp({
         create: { width: 1800, height: 1200, channels: 3, background: 'teal' },
     })
@@ -25,4 +25,4 @@ async function fetchImageMetadata(url) {
     return sharp(await (await fetch(url)).arrayBuffer()).metadata();
 }
 
-module.exports = { chooseFiles, createSidewaysPhoto, fetchImageMetadata };
+module.exports = { chooseFiles, createRotatedPhoto, fetchImageMetadata };

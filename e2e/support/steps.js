@@ -13,16 +13,25 @@ function getButton(scope, name) {
     return scope.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
+/**
+ * Waits until `locator` can be tapped, then taps it. A mouse click is lost if arriving data moves
+ * the element between the press and the release, which does not happen to a touch on a phone.
+ */
+async function tapElement(locator) {
+    await locator.click({ trial: true });
+    await locator.dispatchEvent('click');
+}
+
 function tapButton(scope, name) {
-    return getButton(scope, name).click();
+    return tapElement(getButton(scope, name));
 }
 
 function tapTab(page, name) {
-    return page.getByRole('tab', { name }).click();
+    return tapElement(page.getByRole('tab', { name }));
 }
 
 function tapRadio(page, name) {
-    return page.getByRole('radio', { name, exact: true }).click();
+    return tapElement(page.getByRole('radio', { name, exact: true }));
 }
 
 function fillField(page, label, text) {
@@ -106,6 +115,7 @@ module.exports = {
     submitTask,
     tapAndConfirm,
     tapButton,
+    tapElement,
     tapRadio,
     tapTab,
 };

@@ -41,11 +41,11 @@ function getCheckoutTotals(amountPaise, useCredit, earlierPaise = 0) {
     return { amountPaise, feePaise, waivedPaise, totalPaise: amountPaise + feePaise };
 }
 
-/** Returns `basePaise` and a few round amounts around it, within the budget limits. */
-function listNearbyAmounts(basePaise) {
+/** Returns the amounts that are `stepCounts` round steps from `basePaise`, within the limits. */
+function listNearbyAmounts(basePaise, stepCounts = [-1, 0, 1, 2]) {
     const stepPaise =
         AMOUNT_STEPS_PAISE.findLast((step) => step <= basePaise / 8) ?? AMOUNT_STEPS_PAISE[0];
-    return [-1, 0, 1, 2]
+    return stepCounts
         .map((stepCount) => basePaise + stepCount * stepPaise)
         .filter((paise) => paise >= MIN_AMOUNT_PAISE && paise <= MAX_AMOUNT_PAISE);
 }
