@@ -41,8 +41,11 @@ export default function MessageList({ messages, list, renderMessage, footer }) {
             flatListProps={{
                 contentContainerStyle: tw`grow pt-1 ${messages.length === 0 ? 'justify-center' : ''}`,
                 keyboardShouldPersistTaps: 'handled',
-                // The list renders every mounted cell on each scroll step, so few are kept.
+                initialNumToRender: 15,
+                // Each list update renders every mounted cell, so these limit cells and updates.
                 windowSize: 5,
+                scrollEventThrottle: 100,
+                updateCellsBatchingPeriod: 200,
                 CellRendererComponent: MessageCell,
                 // chat-ui's `emptyState` flips one axis, but Android inverts the list on both.
                 ListEmptyComponent: emptyState,
