@@ -43,7 +43,7 @@ function PhraseBar({ task, isExpanded, onExpandedChange, onSend }) {
                 horizontal={!isExpanded}
                 keyboardShouldPersistTaps="handled"
                 showsHorizontalScrollIndicator={false}
-                style={tw`max-h-64 flex-1`}
+                style={tw`max-h-72 flex-1`}
                 contentContainerStyle={tw`flex-row gap-2 pr-3 ${isExpanded ? 'flex-wrap' : ''}`}
             >
                 {listPhraseKeys(task, task.role ?? 'helper').map((phraseKey) => (

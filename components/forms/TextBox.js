@@ -49,7 +49,7 @@ export default function TextBox({
                     onBlur?.();
                 }}
                 style={[
-                    tw`min-w-0 flex-1 py-2.5 text-ink ${inputProps.multiline ? 'min-h-24' : 'min-h-12'}`,
+                    tw`relative min-w-0 flex-1 py-2.5 text-ink ${inputProps.multiline ? 'min-h-24' : 'min-h-12'}`,
                     { fontFamily, fontSize, top, outlineWidth: 0, outlineStyle: 'solid' },
                     style,
                 ]}

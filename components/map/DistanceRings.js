@@ -23,6 +23,7 @@ export default function DistanceRings({ viewport, origin, shadedKm, showsOrigin 
                 fill={colours.primary}
                 fillOpacity={0.1}
                 stroke={colours.primary}
+                strokeOpacity={0.3}
             />
             {RING_DISTANCES_KM.filter((km) => km * pxPerKm >= MIN_RING_RADIUS_PX).map((km) => (
                 <Fragment key={km}>
