@@ -88,7 +88,8 @@ runScript(async () => {
         '--host',
         isLan ? 'lan' : 'localhost',
     ];
-    const expo = startProcess('expo', expoArgs, { env: EXPO_ENV });
+    // Metro has no URL for a lazy bundle outside dev/, so import() must resolve in the main bundle.
+    const expo = startProcess('expo', expoArgs, { env: { ...EXPO_ENV, EXPO_NO_METRO_LAZY: '1' } });
     if (needsSeed) {
         console.log('Adding the sample data…');
         await runWithoutTriggers(seedSampleData);
