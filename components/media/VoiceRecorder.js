@@ -33,6 +33,8 @@ export default function VoiceRecorder({ onRecorded }) {
                     // Keeps the form's scroll view from taking over the hold.
                     blockNativeResponder
                     cancelable={false}
+                    // In a browser the default delay can drop a brief press, which then shows no hint.
+                    delayPressIn={0}
                     onPressIn={beginRecording}
                     onPressOut={endRecording}
                     style={[
