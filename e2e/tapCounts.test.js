@@ -17,7 +17,7 @@ async function countTaps(page) {
     return () => page.evaluate(() => window.tapCount);
 }
 
-test('posting an in-person task takes at most 7 taps beside typing the budget', async ({
+test('posting an in-person task takes 5 taps beside typing the budget', async ({
     openApp,
     driver,
 }) => {
@@ -31,10 +31,10 @@ test('posting an in-person task takes at most 7 taps beside typing the budget', 
     await tapRadio(page, 'In 3 hours');
     await submitTask(page);
 
-    expect(await getTapCount()).toBeLessThanOrEqual(7);
+    expect(await getTapCount()).toBe(5);
 });
 
-test('paying for an offer takes at most 3 taps from Home to the payment sheet', async ({
+test('paying for an offer takes 3 taps from Home to the payment sheet', async ({
     openApp,
     driver,
 }) => {
@@ -46,5 +46,5 @@ test('paying for an offer takes at most 3 taps from Home to the payment sheet', 
     await tapButton(page, 'Pay ₹840');
 
     await expect(getText(page, 'Test payment of ₹840')).toBeVisible();
-    expect(await getTapCount()).toBeLessThanOrEqual(3);
+    expect(await getTapCount()).toBe(3);
 });
