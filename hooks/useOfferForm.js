@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../functions/domain/RequestError';
@@ -19,8 +19,10 @@ export default function useOfferForm({ task, editedOffer, onSaved }) {
     const { t } = useTranslation();
     const helperId = useUserId();
     const seenRevisionRef = useRef(task.revision);
+    // At module level this would load zod with Task Detail, before any form opens.
+    const [schema] = useState(() => createOfferFormSchema(getNow).loose());
     const form = useSchemaForm({
-        schema: createOfferFormSchema(getNow).loose(),
+        schema,
         defaultValues: {
             amountPaise: toAmountText(editedOffer?.amountPaise ?? task.budgetPaise),
             message: editedOffer?.message ?? '',
