@@ -1,5 +1,5 @@
 const { json: readJson } = require('node:stream/consumers');
-const { createPhoneNumber } = require('../dev/backend/createDriver');
+const { createPhoneNumber } = require('../dev/backend/accountSteps');
 const { expect, test } = require('./support/fixtures');
 const { createAssignedJob } = require('./support/scenarios');
 const { fillField, getButton, getText, tapAndConfirm, tapButton } = require('./support/steps');

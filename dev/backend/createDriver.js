@@ -1,26 +1,11 @@
-const { randomInt } = require('node:crypto');
-const { getAuth } = require('firebase-admin/auth');
-const { createAccount } = require('../../functions/accounts/createAccount');
 const { DAY_MS } = require('../../functions/domain/durations');
 const { getCompositeId } = require('../../functions/domain/ids');
-const { TERMS_VERSION } = require('../../functions/domain/legal');
 const { EMPTY_MESSAGE } = require('../../functions/domain/messages');
-const { parseMobile } = require('../../functions/domain/phone');
-const {
-    getAccountRef,
-    getRecord,
-    getRef,
-    runTransaction,
-} = require('../../functions/runtime/database');
+const { getRecord, getRef } = require('../../functions/runtime/database');
 const { createRandomId } = require('../../functions/runtime/randomId');
-const { refreshAlertSubscription } = require('../../functions/tasks/alertSubscriptions');
-const { AREAS } = require('../sample/areas');
+const { createAccountSteps } = require('./accountSteps');
 
 const NO_OP_TRIGGERS = { offerWritten: { run() {} }, messageCreated: { run() {} } };
-
-function createPhoneNumber() {
-    return `98${randomInt(1e7, 1e8)}`;
-}
 
 /** Runs `write(ref)` and returns the `data` of the trigger event that it causes. */
 async function captureChange(ref, write) {
@@ -36,63 +21,6 @@ async function captureChange(ref, write) {
 function createDriver(backend, { runsTriggers = true } = {}) {
     const { callAction, services } = backend;
     const functions = runsTriggers ? backend.functions : NO_OP_TRIGGERS;
-
-    async function getLatestCode(phone) {
-        const [message] = await services.sms.listSentTo(parseMobile(phone));
-        return message?.variables.code;
-    }
-
-    /** Signs up and completes Profile Setup. Returns the user: `{ id, phone, name }`. */
-    async function signUp({
-        phone = createPhoneNumber(),
-        name = 'Test User',
-        language = 'en',
-        skills = [],
-        home = AREAS.madhapur,
-        inviteCode,
-        isSupport = false,
-    } = {}) {
-        await callAction(null, 'sendSignInCode', { phone, language, inviteCode });
-        const code = await getLatestCode(phone);
-        const { userId } = await callAction(null, 'verifySignInCode', {
-            phone,
-            language,
-            inviteCode,
-            code,
-        });
-        await getAuth().createUser({ uid: userId });
-        await Promise.all([
-            getAuth().setCustomUserClaims(userId, isSupport ? { support: true } : null),
-            getRef('users', userId).update({ name, skills }),
-            getAccountRef(userId).update({
-                homeLat: home.lat,
-                homeLng: home.lng,
-                homeLabel: home.areaNames.en,
-                homeNames: home.areaNames,
-                termsVersion: TERMS_VERSION,
-            }),
-        ]);
-        if (skills.length > 0) {
-            await refreshAlertSubscription(userId);
-        }
-        return { id: userId, phone, name };
-    }
-
-    /** A faster signUp: one write, with no one-time code, no profile and no Auth user. */
-    async function createUser({ referrerId = null } = {}) {
-        const phone = parseMobile(createPhoneNumber());
-        const id = await runTransaction((transaction) =>
-            createAccount(transaction, { phone, language: 'en', referrerId }),
-        );
-        return { id, phone, name: 'Test User' };
-    }
-
-    async function createSupportAgent() {
-        const agent = await createUser();
-        await getAuth().createUser({ uid: agent.id });
-        await getAuth().setCustomUserClaims(agent.id, { support: true });
-        return agent;
-    }
 
     /** Returns valid saveTask input; the task is in person if `fields.location` is set. */
     function createTaskInput(fields = {}) {
@@ -231,19 +159,16 @@ function createDriver(backend, { runsTriggers = true } = {}) {
 
     return {
         ...backend,
+        ...createAccountSteps(backend),
         completeJob,
         createJob,
-        createSupportAgent,
         createTaskInput,
-        createUser,
-        getLatestCode,
         makeOffer,
         payOrder,
         postTask,
         savePayoutDetails,
         sendEvent,
         sendMessage,
-        signUp,
         startCheckout,
         startExtraCheckout,
         submitReport,
@@ -251,4 +176,4 @@ function createDriver(backend, { runsTriggers = true } = {}) {
     };
 }
 
-module.exports = { captureChange, createDriver, createPhoneNumber };
+module.exports = { captureChange, createDriver };

@@ -1,4 +1,4 @@
-const { createPhoneNumber } = require('../../dev/backend/createDriver');
+const { createPhoneNumber } = require('../../dev/backend/accountSteps');
 const { chooseFiles, createRotatedPhoto } = require('../support/photos');
 
 // react-native-copilot passes no label to its Modal. Only a browser makes that a dialog.

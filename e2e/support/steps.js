@@ -1,4 +1,4 @@
-const { createPhoneNumber } = require('../../dev/backend/createDriver');
+const { createPhoneNumber } = require('../../dev/backend/accountSteps');
 const { expect } = require('./fixtures');
 
 /** Matches text on the screen that is in front. */
